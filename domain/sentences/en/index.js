@@ -1,0 +1,4 @@
+import invalid from './invalid.js';
+import push from './push.js';
+
+export default { invalid, push };

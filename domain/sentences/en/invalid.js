@@ -1,0 +1,21 @@
+/** Why a field was refused, beside it in the form and in the API's answer. */
+export default {
+  service: 'Choose a service from the list.',
+  noLocation: 'Choose at least one location.',
+  location: 'Choose only locations that offer this service.',
+  date: 'Choose a date that exists.',
+  startInPast: 'Choose today or a later date.',
+  endBeforeStart: 'The last day cannot be before the first day.',
+  rangeTooLong: 'Choose a range of two years or less.',
+  time: 'Choose a time in steps of 15 minutes, such as 08:15.',
+  halfWindow: 'Choose both a start time and an end time.',
+  emptyWindow: 'The start time and end time cannot be the same.',
+  persons: 'This service does not take that number of people.',
+  weekdays: 'Choose at least one day of the week.',
+  weekdaysOutsideRange: 'None of your dates falls on these days.',
+  boolean: 'Use true or false.',
+  instant: 'Use a date and time with its offset, such as 2027-03-15T08:30:00Z.',
+  pushToken: 'Use 1 to 4,096 printable characters, or null.',
+  plan: 'Use free or pro.',
+  locale: 'Use a language tag, such as en or nl-NL.',
+};

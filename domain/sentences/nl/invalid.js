@@ -1,0 +1,21 @@
+/** Why a field was refused, beside it in the form and in the API's answer. */
+export default {
+  service: 'Kies een dienst uit de lijst.',
+  noLocation: 'Kies minstens één locatie.',
+  location: 'Kies alleen locaties die deze dienst aanbieden.',
+  date: 'Kies een datum die bestaat.',
+  startInPast: 'Kies vandaag of een latere datum.',
+  endBeforeStart: 'De laatste dag kan niet vóór de eerste dag liggen.',
+  rangeTooLong: 'Kies een periode van hoogstens twee jaar.',
+  time: 'Kies een tijd in stappen van 15 minuten, zoals 08:15.',
+  halfWindow: 'Kies een begintijd en een eindtijd.',
+  emptyWindow: 'De begintijd en eindtijd mogen niet gelijk zijn.',
+  persons: 'Deze dienst kan niet voor dat aantal personen.',
+  weekdays: 'Kies minstens één dag van de week.',
+  weekdaysOutsideRange: 'Geen van je datums valt op deze dagen.',
+  boolean: 'Gebruik true of false.',
+  instant: 'Gebruik een datum en tijd met tijdzone, zoals 2027-03-15T08:30:00Z.',
+  pushToken: 'Gebruik 1 tot 4.096 afdrukbare tekens, of null.',
+  plan: 'Gebruik free of pro.',
+  locale: 'Gebruik een taalcode, zoals en of nl-NL.',
+};

@@ -1,0 +1,32 @@
+/** Packages that ship code which jest cannot run as it is. */
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+];
+
+// The projects run as two commands: the server's native ES modules need a flag that breaks jest-expo.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/__tests__/app/**/*.test.{js,jsx}'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/app/support/setup.js'],
+      transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+    },
+    {
+      displayName: 'server',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/{domain,server}/**/*.test.js'],
+      transform: {},
+    },
+  ],
+};
