@@ -1,4 +1,5 @@
+import common from './common.js';
 import invalid from './invalid.js';
 import push from './push.js';
 
-export default { invalid, push };
+export default { common, invalid, push };
