@@ -1,0 +1,3 @@
+import { Router } from 'express';
+
+export const denHaag = { productOf: (serviceId) => serviceId, routes: () => Router() };

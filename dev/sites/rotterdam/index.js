@@ -1,0 +1,3 @@
+import { Router } from 'express';
+
+export const rotterdam = { productOf: (serviceId) => serviceId, routes: () => Router() };

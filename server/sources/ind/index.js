@@ -1,0 +1,37 @@
+/** IND: one request per desk gives every open slot for a product and a party size. */
+import { createHttpAccess } from '../access/http.js';
+import { attempt } from '../reading/failures.js';
+import { identify } from '../reading/names.js';
+import { goodRead } from '../reading/spans.js';
+import { parseDesks, parseSlots } from './parse.js';
+import upstream from './upstream.json' with { type: 'json' };
+
+function createReader(options) {
+  const http = createHttpAccess(options);
+  const get = (path) => http.get(`/oap/api/desks/${path}`, { 'oap-locale': 'en' });
+
+  async function readDesk(desk, { productKey }, persons) {
+    // IND rejects a slash after `slots`.
+    const body = await get(`${desk.id}/slots?productKey=${productKey}&persons=${persons}`);
+    return goodRead(parseSlots(body));
+  }
+
+  return {
+    async read({ calendar, persons, locations }) {
+      const product = upstream.calendars[calendar];
+      const reads = locations.map(async ({ id }) => [
+        id,
+        await attempt(() => readDesk(upstream.locations[id], product, persons)),
+      ]);
+      return Object.fromEntries(await Promise.all(reads));
+    },
+
+    async survey(calendar) {
+      const desks = parseDesks(await get(`?productKey=${upstream.calendars[calendar].productKey}`));
+      return { services: [], locations: identify(desks, upstream.locations) };
+    },
+  };
+}
+
+/** @type {import('../sites.js').Site} */
+export const ind = { upstream, createReader };
