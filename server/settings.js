@@ -1,4 +1,5 @@
 /** The server's settings, read from environment variables. */
+import express from 'express';
 import * as yup from 'yup';
 import { INTERVAL_SECONDS } from '../domain/plans.js';
 
@@ -41,6 +42,19 @@ const text = yup
   .matches(/^[\x20-\x7e]+$/)
   .meta({ expected: 'printable text' });
 
+/** Express reads a hop count or a boolean only if it is not text. */
+const proxies = yup
+  .mixed()
+  .transform((value) => (/^(true|false|0|[1-9]\d*)$/.test(value) ? JSON.parse(value) : value))
+  .test((value) => {
+    try {
+      return Boolean(express().set('trust proxy', value));
+    } catch {
+      return false;
+    }
+  })
+  .meta({ expected: 'a number of hops, or addresses and subnets such as loopback, 10.0.0.0/8' });
+
 function read(env, name, schema) {
   const value = env[name]?.trim() || undefined;
   if (!schema.isValidSync(value)) {
@@ -81,7 +95,7 @@ export function readSettings(env) {
     host: read(env, 'HOST', text.default('127.0.0.1')),
     port: read(env, 'PORT', port.default(3000)),
     metricsPort: read(env, 'METRICS_PORT', port),
-    trustProxy: read(env, 'TRUST_PROXY', text.default('loopback')),
+    trustProxy: read(env, 'TRUST_PROXY', proxies.default('loopback')),
     apiRequestsPerMinute: read(env, 'API_REQUESTS_PER_MINUTE', rate.default(600)),
     intervals: {
       pro: read(env, 'PRO_INTERVAL_SECONDS', seconds.default(INTERVAL_SECONDS.pro)),

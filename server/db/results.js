@@ -1,0 +1,79 @@
+/** What monitors have found. It is worked out when asked, so that a quiet check writes nothing. */
+import { MAX_MATCHES } from '../../domain/limits.js';
+import { SETTINGS } from './monitors.js';
+import { all } from './pool.js';
+
+const NOW = '(SELECT dutch_clock())';
+
+/** The listed slots that are still to come at the location of `watch`. */
+const UPCOMING = `slots
+  WHERE feed_id = watch.feed_id AND location_id = watch.location_id AND listed AND starts_at > ${NOW}`;
+
+/** Before its first check, a watch's location may hold slots from long ago. */
+const IS_CHECKED = 'watch.monitor_id = monitors.id AND first_checked_at IS NOT NULL';
+
+const NEAREST_OUTSIDE_DATE = `
+  SELECT CASE WHEN distance > 0 THEN day END
+  FROM watches watch,
+  LATERAL (
+    (SELECT starts_at FROM ${UPCOMING} AND starts_at >= watch.date_from ORDER BY starts_at LIMIT 1)
+    UNION ALL
+    (SELECT starts_at FROM ${UPCOMING} AND starts_at < watch.date_from ORDER BY starts_at DESC LIMIT 1)
+  ) neighbour,
+  date(starts_at) AS day,
+  greatest(monitors.date_from - day, day - monitors.date_to, 0) AS distance
+  WHERE ${IS_CHECKED} ORDER BY distance, day LIMIT 1`;
+
+const OTHER_SLOT_COUNT = `
+  SELECT coalesce(sum((
+    SELECT count(*) FROM ${UPCOMING} AND starts_at >= date_from AND starts_at < date_to + 1
+      AND NOT suits(starts_at, time_from, time_to, weekdays))), 0)::int
+  FROM watches watch
+  WHERE ${IS_CHECKED} AND (monitors.time_from IS NOT NULL OR cardinality(monitors.weekdays) < 7)`;
+
+/** The first matched slots in an order. A location is only searched until it has given enough. */
+const matchedSlots = (open, where, order) => `
+  SELECT slot.*, ${open} AS open FROM unnest(location_ids) AS location (id),
+  LATERAL (
+    SELECT number, location_id, starts_at, slot_start, opened_at FROM slots
+    WHERE feed_id = monitors.feed_id AND location_id = location.id AND ${where}
+      AND starts_at >= date_from AND starts_at < date_to + 1 AND found.slots @> number
+    ORDER BY ${order} LIMIT ${MAX_MATCHES}
+  ) slot
+  ORDER BY ${order}, location_id LIMIT ${MAX_MATCHES}`;
+
+const IS_OPEN = `(gone_at IS NULL AND starts_at > ${NOW})`;
+
+const MATCHES = `
+  SELECT json_agg(json_build_object(
+    'id', match_id(monitors.id, number), 'locationId', location_id, 'slotStart', slot_start,
+    'foundAt', greatest(opened_at, found.since), 'open', open,
+    'notified', (SELECT slots FROM pushed) @> number))
+  -- Adding nothing unpacks a large set once, and not for every slot that is tested against it.
+  FROM (SELECT since, slots + '{}' AS slots FROM matches WHERE monitor_id = monitors.id OFFSET 0) found,
+  LATERAL (
+    (${matchedSlots(true, IS_OPEN, 'starts_at')})
+    UNION ALL
+    (${matchedSlots(false, `NOT ${IS_OPEN}`, 'opened_at DESC, starts_at')})
+    LIMIT ${MAX_MATCHES}
+  ) slot`;
+
+const RESULTS = `
+  WITH pushed AS (
+    SELECT coalesce(range_agg(slots), '{}') AS slots FROM alerted WHERE device_id = $1 AND pushed
+  )
+  SELECT ${SETTINGS},
+    (SELECT coalesce(max(checked_at), last_checked_at) FROM checked_watches
+     WHERE monitor_id = monitors.id) AS "lastCheckedAt",
+    array(SELECT location_id FROM blind_watches WHERE monitor_id = monitors.id
+          ORDER BY location_id) AS "degradedLocationIds",
+    (${NEAREST_OUTSIDE_DATE}) AS "nearestOutsideDate",
+    (${OTHER_SLOT_COUNT}) AS "otherSlotCount",
+    coalesce((${MATCHES}), '[]') AS matches
+  FROM monitors JOIN feeds ON feeds.id = feed_id
+  WHERE device_id = $1 AND ($2::uuid IS NULL OR monitors.id = $2)
+  ORDER BY created_at, monitors.id`;
+
+/** A device's monitors with their results, oldest first; or just one of them. */
+export const listResults = (db, deviceId, monitorId = null) =>
+  all(db, { name: 'list results', text: RESULTS }, [deviceId, monitorId]);

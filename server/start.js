@@ -1,0 +1,60 @@
+/** Puts the server together. */
+import { createSender } from './alerts/sender.js';
+import { createApi } from './api/index.js';
+import { createChecker } from './checks/checker.js';
+import { catalogueFeeds } from './checks/feeds.js';
+import { createGate } from './checks/manners.js';
+import { startSchedule } from './checks/schedule.js';
+import { migrateWorker } from './checks/worker.js';
+import { addFeeds } from './db/feeds.js';
+import { migrate } from './db/migrate.js';
+import { createPool } from './db/pool.js';
+import { listen } from './listen.js';
+import { createMetrics } from './metrics.js';
+import { createSources } from './sources/index.js';
+
+/**
+ * Migrates and serves the API, with a checker and a sender that wait to be called.
+ * @param {ReturnType<import('./settings.js').readSettings>} settings
+ * @param {import('pino').Logger} log
+ */
+export async function openServer(settings, log) {
+  const { databaseUrl, intervals, relay, host } = settings;
+
+  // Three pools, so that neither a rush of calls nor a slow relay leaves the checks without.
+  const pools = Array.from({ length: 3 }, () => createPool(databaseUrl, log));
+  const [pool, apiPool, senderPool] = pools;
+
+  const metrics = createMetrics({ pool: apiPool, intervals });
+  const sender = createSender({ pool: senderPool, relay, metrics, log });
+  const gate = createGate({ pool, intervals, log });
+  const sources = createSources(settings.sources, { log, gate });
+  const checker = createChecker({ pool, sources, intervals, metrics, log, onAlerts: sender.wake });
+  const listeners = [];
+
+  async function stop() {
+    await Promise.all([...listeners, checker, sender].map((part) => part.close()));
+    await Promise.all(pools.map((each) => each.end()));
+  }
+
+  try {
+    await migrate(pool, log);
+    await migrateWorker(pool, log);
+    await addFeeds(pool, catalogueFeeds());
+    listeners.push(await listen(createApi({ pool: apiPool, settings, log }), settings.port, host));
+    if (settings.metricsPort !== undefined) {
+      listeners.push(await listen(metrics.app, settings.metricsPort, host));
+    }
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { url: listeners[0].url, metricsUrl: listeners[1]?.url, pool, checker, sender, stop };
+}
+
+/** The whole server: the API, and the schedule that checks and alerts with no app open. */
+export async function startServer(settings, log) {
+  const server = await openServer(settings, log);
+  const stopSchedule = startSchedule({ ...server, intervals: settings.intervals, log });
+  return { ...server, stop: () => stopSchedule().then(server.stop) };
+}
