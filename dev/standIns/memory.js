@@ -2,17 +2,17 @@ import { createEmitter } from './emitter.js';
 
 /**
  * What a stand-in phone remembers outside the app, such as its permission and its subscription.
- * @param {object} [saved] the values of an earlier run
- * @param {(values: object) => void} [save] keeps them for the next
+ * @param {string | null} [saved] the JSON of an earlier run
+ * @param {(json: string) => void} [save] keeps it for the next
  */
-export function createMemory(saved = {}, save = () => {}) {
+export function createMemory(saved = null, save = () => {}) {
   const changes = createEmitter();
-  let values = saved;
+  let values = JSON.parse(saved ?? '{}');
   return {
     read: () => values,
     write(changed) {
       values = { ...values, ...changed };
-      save(values);
+      save(JSON.stringify(values));
       changes.emit(changed);
     },
     /** The handler gets only the values that were written. */
