@@ -15,6 +15,7 @@ export const LIGHT = {
   page: PAPER,
   backdrop: 'rgba(20, 20, 18, 0.45)',
   shadow: '0 4px 16px rgba(35, 35, 31, 0.06)',
+  deepShadow: '0 8px 32px rgba(35, 35, 31, 0.28)',
   tones: {
     ...BRAND_TONES,
     filled: BRAND_TONES.charcoal,
@@ -31,6 +32,7 @@ export const DARK = {
   page: '#141412',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: undefined,
+  deepShadow: '0 8px 32px rgba(0, 0, 0, 0.8)',
   tones: {
     ...BRAND_TONES,
     filled: BRAND_TONES.lime,

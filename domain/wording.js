@@ -49,6 +49,7 @@ export function createWording(locale, isAbroad = false) {
         return t('monitor.hoursAgo', { count: Math.floor(minutes / 60) });
       return t('monitor.daysAgo', { count: Math.floor(minutes / MINUTES_PER_DAY) });
     },
+    refusal: (code) => t(`refusal.reasons.${code}`, { defaultValue: t('refusal.reasons.other') }),
     interval: (seconds) =>
       seconds > 60
         ? t('plan.everyMinutes', { count: Math.round(seconds / 60) })

@@ -16,7 +16,9 @@ function createTheme(colors) {
       page: { backgroundColor: colors.page },
       backdrop: { backgroundColor: colors.backdrop },
       rule: { borderColor: colors.tones.plain.border },
+      outline: { borderColor: colors.tones.muted.ink },
       raised: { boxShadow: colors.shadow },
+      floating: { boxShadow: colors.deepShadow },
     }),
   };
 }

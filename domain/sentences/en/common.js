@@ -1,14 +1,13 @@
 /** Words that several screens share. */
 export default {
+  appName: 'Plekje',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
   tryAgain: 'Try again',
-  openFailed: 'That could not be opened on this phone.',
-  independence:
-    'Plekje is independent. It is not affiliated with IND, any municipality or any other government body.',
-  crashTitle: 'Something went wrong',
-  crashMessage: 'Your monitors are safe, and checks go on.',
+  step: 'Step %{step} of %{total}',
+  openFailed: 'That could not be opened on this phone',
   backToMonitors: 'Back to monitors',
+  crash: { title: 'Something went wrong', message: 'Your monitors are safe, and checks go on.' },
 };

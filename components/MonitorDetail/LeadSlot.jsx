@@ -1,0 +1,47 @@
+/** The slot to race for, with the way to book it. It is lime only while it may still be had. */
+import { View } from 'react-native';
+import { findLocation, nameIn } from '../../domain/catalogue';
+import { slotDay, slotTime } from '../../domain/days';
+import useSentences from '../../hooks/useSentences';
+import Captioned from '../common/Captioned';
+import Card from '../common/Card';
+import Text from '../common/Text';
+import AvailabilityBadge from './AvailabilityBadge';
+import SiteGuide from './SiteGuide';
+
+const LOOKS = {
+  open: { tone: 'lime', buttonTone: 'charcoal', badge: { tone: 'charcoal' } },
+  unchecked: { buttonTone: 'filled' },
+  gone: { buttonTone: 'tinted' },
+};
+
+export default function LeadSlot({ monitor, slot, onOpen, onOpenInBrowser }) {
+  const { t, say } = useSentences();
+  const { slotStart, availability, isAlerted, locationId, location } = slot;
+  const { tone, buttonTone, badge } = LOOKS[availability];
+  const caption = t(isAlerted ? 'detail.fromAlert' : 'detail.earliest');
+
+  return (
+    <Card tone={tone} role="region" aria-label={caption}>
+      <Captioned caption={caption} tone={tone}>
+        <AvailabilityBadge availability={availability} {...badge} />
+      </Captioned>
+      <View accessible>
+        <Text variant="title" tone={tone}>
+          {say.fullDay(slotDay(slotStart))}
+        </Text>
+        <Text variant="display" tone={tone}>
+          {say.clock(slotTime(slotStart))}
+        </Text>
+      </View>
+      <SiteGuide
+        monitor={monitor}
+        place={location ?? nameIn('nl', findLocation(locationId))}
+        tone={tone}
+        buttonTone={buttonTone}
+        onOpen={onOpen}
+        onOpenInBrowser={onOpenInBrowser}
+      />
+    </Card>
+  );
+}

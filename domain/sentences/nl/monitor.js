@@ -1,0 +1,38 @@
+/** A monitor's settings and state, on its card and its own screen. */
+export default {
+  standing: {
+    searching: 'Zoekt',
+    found: 'Gevonden',
+    paused: 'Gepauzeerd',
+    expired: 'Verlopen',
+    notWatching: 'Zoekt nog niet',
+  },
+  locations: '%{count} locaties',
+  persons: { one: '1 persoon', other: '%{count} personen' },
+  everyDay: 'Elke dag',
+  anyTime: 'Elk tijdstip',
+  betweenHours: '%{timeFrom}–%{timeTo}',
+  outsideHours: 'Vóór %{timeTo} of vanaf %{timeFrom}',
+  dutchTime: '%{time} Nederlandse tijd',
+  slot: '%{day} om %{time}',
+  lastChecked: 'Laatste controle %{age}',
+  minutesAgo: { zero: 'zojuist', one: '1 min geleden', other: '%{count} min geleden' },
+  hoursAgo: { one: '1 uur geleden', other: '%{count} uur geleden' },
+  daysAgo: { one: '1 dag geleden', other: '%{count} dagen geleden' },
+  awaitingCheck: 'Wacht op de eerste controle',
+  neverChecked: 'Niet gecontroleerd',
+  delayed: 'Controle vertraagd',
+  notes: {
+    unsynced: 'Wijzigingen nog niet verstuurd',
+    proEnded: 'Gepauzeerd — Pro is afgelopen',
+    degraded: 'Bron tijdelijk niet beschikbaar',
+    hiddenDates: 'Jouw datums zijn niet te zien',
+    hiddenTimes: 'Jouw dagen en tijden zijn niet te zien',
+    nearest: 'Dichtstbij buiten je periode: %{day}',
+    otherTimes: {
+      one: '1 plekje op een ander moment',
+      other: '%{count} plekjes op andere momenten',
+    },
+  },
+  earliestOnly: 'Rotterdam toont alleen de eerste vrije tijd. Kijk op de site voor latere tijden.',
+};

@@ -1,0 +1,70 @@
+/** What the Monitor detail screen does. Its `monitor` is undefined once that has been deleted. */
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { slotDay } from '../domain/days';
+import { rangeIncluding } from '../domain/ranges';
+import { slotsOf } from '../domain/slots';
+import { isRunning } from '../domain/status';
+import { selectMonitor, selectPlanInterval } from '../redux/selectors';
+import { monitorDeleted } from '../redux/slices/monitorsSlice';
+import useBooking from './useBooking';
+import useChangeMonitor from './useChangeMonitor';
+import useClock from './useClock';
+import useHeartbeat from './useHeartbeat';
+import useServices from './useServices';
+import useSheet from './useSheet';
+import useTask from './useTask';
+
+export default function useMonitorDetail() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { monitorId, ...alert } = useRoute().params;
+  const { syncer } = useServices();
+  const clock = useClock();
+  const heartbeatOf = useHeartbeat(clock);
+  const change = useChangeMonitor();
+  const sheet = useSheet();
+  const refresh = useTask(syncer.sync);
+  const intervalSeconds = useSelector(selectPlanInterval);
+  const monitor = useSelector((state) => selectMonitor(state, monitorId));
+  const { today } = clock;
+
+  const slots = monitor && slotsOf(monitor, alert, clock);
+  const likelyDay = slots?.lead ? slotDay(slots.lead.slotStart) : monitor?.dateTo;
+  const booking = useBooking(monitor, likelyDay, today);
+
+  if (!monitor) return { toMonitors: navigation.popToTop };
+
+  const nearest = monitor.nearestOutsideDate;
+  const widerRange = nearest && rangeIncluding(monitor, nearest, today);
+
+  function remove() {
+    navigation.popToTop();
+    dispatch(monitorDeleted(monitorId));
+  }
+
+  return {
+    monitor,
+    isRunning: isRunning(monitor, today),
+    slots,
+    today,
+    heartbeat: heartbeatOf(monitor),
+    intervalSeconds,
+    booking,
+    refresh,
+    back: navigation.goBack,
+    noteActions: {
+      onRetry: () => change(monitor),
+      onOpenSite: booking.visit,
+      onWiden: widerRange && (() => change(monitor, widerRange)),
+    },
+    actions: {
+      onBooked: booking.booked,
+      onPause: () => change(monitor, { active: false }),
+      onResume: () => change(monitor, { active: true }),
+      onEdit: () => navigation.navigate('MonitorForm', { monitorId }),
+      onDelete: () => sheet.open('delete'),
+    },
+    deleteSheet: { visible: sheet.name === 'delete', onConfirm: remove, onClose: sheet.close },
+  };
+}

@@ -1,0 +1,70 @@
+/** What the Monitors screen does. */
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { MAX_MONITORS } from '../domain/limits';
+import { sortByUrgency } from '../domain/outlook';
+import {
+  selectConnection,
+  selectMonitors,
+  selectPlan,
+  selectStorageTrouble,
+} from '../redux/selectors';
+import { storageTroubleChanged } from '../redux/slices/sessionSlice';
+import { showProblem } from '../services/toast';
+import useChangeMonitor from './useChangeMonitor';
+import useClock from './useClock';
+import useHeartbeat from './useHeartbeat';
+import useNotificationAccess from './useNotificationAccess';
+import useOpeners from './useOpeners';
+import usePlanGate from './usePlanGate';
+import useSentences from './useSentences';
+import useServices from './useServices';
+import useTask from './useTask';
+
+export default function useMonitors() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { syncer } = useServices();
+  const { t } = useSentences();
+  const { openSite } = useOpeners();
+  const clock = useClock();
+  const whenThereIsRoom = usePlanGate();
+  const change = useChangeMonitor();
+  const monitors = useSelector(selectMonitors);
+  const plan = useSelector(selectPlan);
+  const { today } = clock;
+
+  // One stable object, so that a card is redrawn only when its own monitor changes.
+  const cardActions = useMemo(
+    () => ({
+      open: ({ id }) => navigation.navigate('MonitorDetail', { monitorId: id }),
+      retry: change,
+      openSite,
+    }),
+    [change, navigation, openSite],
+  );
+
+  function addMonitor() {
+    if (monitors.length >= MAX_MONITORS) showProblem(t('monitors.full', { max: MAX_MONITORS }));
+    else whenThereIsRoom({ active: true, dateTo: today }, () => navigation.navigate('MonitorForm'));
+  }
+
+  return {
+    monitors: useMemo(() => sortByUrgency(monitors, today), [monitors, today]),
+    heartbeatOf: useHeartbeat(clock),
+    today,
+    plan,
+    banners: {
+      connection: useSelector(selectConnection),
+      notifications: useNotificationAccess(),
+      storageTrouble: useSelector(selectStorageTrouble),
+      onDismissStorageTrouble: () => dispatch(storageTroubleChanged(null)),
+    },
+    refresh: useTask(syncer.sync),
+    cardActions,
+    addMonitor,
+    openPlan: () => navigation.navigate(plan === 'pro' ? 'Settings' : 'Paywall'),
+    openSettings: () => navigation.navigate('Settings'),
+  };
+}

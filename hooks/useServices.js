@@ -1,0 +1,8 @@
+/** What `App` was handed (`push`, `billing` and `platform`), and the `syncer`. */
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export default function useServices() {
+  return useContext(ServicesContext);
+}

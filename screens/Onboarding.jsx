@@ -1,0 +1,36 @@
+/** First launch: what Plekje does, what it does not do, and that it is not the government. */
+import Button from '../components/common/Button';
+import Header from '../components/common/Header';
+import Progress from '../components/common/Progress';
+import Screen from '../components/common/Screen';
+import ScrollBody from '../components/common/ScrollBody';
+import Text from '../components/common/Text';
+import Panel from '../components/Onboarding/Panel';
+import useOnboarding from '../hooks/useOnboarding';
+import useSentences from '../hooks/useSentences';
+
+export default function Onboarding() {
+  const { t } = useSentences();
+  const { panel, progress, promptsNext, isFinishing, next, back } = useOnboarding();
+
+  return (
+    <Screen
+      header={<Header title={t('common.appName')} onBack={back} />}
+      footer={
+        <>
+          {promptsNext && (
+            <Text variant="small" tone="muted" centered>
+              {t('onboarding.promptFollows')}
+            </Text>
+          )}
+          <Button label={t('onboarding.continue')} busy={isFinishing} onPress={next} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <Progress {...progress} />
+        <Panel name={panel} />
+      </ScrollBody>
+    </Screen>
+  );
+}
