@@ -2,6 +2,7 @@
 import which from 'which';
 import { ReadFailure } from '../contract.js';
 import { quote } from '../reading/failures.js';
+import { unlessAborted } from './abort.js';
 
 const USUAL_PLACES = [
   'chromium',
@@ -16,6 +17,7 @@ const USUAL_PLACES = [
 ];
 
 const LAUNCH_DEADLINE_MS = 30_000;
+const CLOSE_DEADLINE_MS = 10_000;
 
 /**
  * @param {string} [path] the setting `CHROMIUM_PATH`
@@ -65,9 +67,36 @@ export function createChromium({ path, log }) {
     }
   }
 
+  async function closeContext(browser, opening) {
+    try {
+      const closing = opening.then((context) => context.close());
+      await unlessAborted(closing, AbortSignal.timeout(CLOSE_DEADLINE_MS));
+    } catch (error) {
+      if (closed || !browser.isConnected()) return;
+      // A frozen browser would fail every later visit. Playwright kills one that will not close.
+      log.warn({ err: error }, 'Chromium does not respond, and is being closed');
+      await browser.close();
+    }
+  }
+
   return {
-    /** @returns {Promise<import('playwright-core').Browser>} */
-    open: () => (running ??= start()),
+    /**
+     * Lends a fresh context, without the cookies of earlier visits, and closes it afterwards.
+     * @template Result
+     * @param {import('playwright-core').BrowserContextOptions} options
+     * @param {AbortSignal} signal
+     * @param {(context: import('playwright-core').BrowserContext) => Promise<Result>} work
+     * @returns {Promise<Result>}
+     */
+    async withContext(options, signal, work) {
+      const browser = await unlessAborted((running ??= start()), signal);
+      const opening = browser.newContext(options);
+      try {
+        return await unlessAborted(opening.then(work), signal);
+      } finally {
+        await closeContext(browser, opening);
+      }
+    },
 
     async close() {
       closed = true;

@@ -1,6 +1,6 @@
 /** IND: one request per desk gives every open slot for a product and a party size. */
 import { createHttpAccess } from '../access/http.js';
-import { attempt } from '../reading/failures.js';
+import { attemptEach } from '../reading/failures.js';
 import { identify } from '../reading/names.js';
 import { goodRead } from '../reading/spans.js';
 import { parseDesks, parseSlots } from './parse.js';
@@ -17,13 +17,9 @@ function createReader(options) {
   }
 
   return {
-    async read({ calendar, persons, locations }) {
+    read({ calendar, persons, locations }) {
       const product = upstream.calendars[calendar];
-      const reads = locations.map(async ({ id }) => [
-        id,
-        await attempt(() => readDesk(upstream.locations[id], product, persons)),
-      ]);
-      return Object.fromEntries(await Promise.all(reads));
+      return attemptEach(locations, (id) => readDesk(upstream.locations[id], product, persons));
     },
 
     async survey(calendar) {

@@ -31,3 +31,14 @@ export async function attempt(read) {
     throw error;
   }
 }
+
+/**
+ * Reads all of a query's locations at the same time.
+ * @param {{ id: string }[]} locations
+ * @param {(id: string) => unknown} read
+ * @returns {Promise<import('../contract.js').Read>}
+ */
+export async function attemptEach(locations, read) {
+  const entries = locations.map(async ({ id }) => [id, await attempt(() => read(id))]);
+  return Object.fromEntries(await Promise.all(entries));
+}

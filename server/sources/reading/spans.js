@@ -55,8 +55,10 @@ export function coversSpan(spans, span) {
   return spans.map(toPair).some(([from, until]) => from <= start && end <= until);
 }
 
-/** The slots that start inside the spans. */
-export function slotsWithin(spans, slots) {
+/** @returns {Span[]} the time that all of the lists have in common */
+export const sharedSpans = (...lists) => allTimeExcept(lists.flatMap(allTimeExcept));
+
+function slotsWithin(spans, slots) {
   const pairs = spans.map(toPair);
   return slots.filter((slot) => pairs.some(([from, until]) => from <= slot && slot < until));
 }
@@ -71,4 +73,21 @@ export const goodRead = (slots, covers = ALL_TIME) => ({
 export function earliestRead(slot) {
   const nextMinute = new Date(Date.parse(`${slot.slice(0, 16)}Z`) + 60_000);
   return goodRead([slot], [{ from: null, until: nextMinute.toISOString().slice(0, 16) }]);
+}
+
+/** @returns {GoodRead} several reads of one place as one; where they overlap, the later is right */
+export function overlayReads(reads) {
+  const slots = reads.flatMap((read, index) => {
+    const later = reads.slice(index + 1).flatMap(({ covers }) => covers);
+    return slotsWithin(allTimeExcept(later), read.slots);
+  });
+  const covers = reads.flatMap((read) => read.covers);
+  return goodRead(slots, covers);
+}
+
+/** @returns {GoodRead} reads of several places as one, for the time that all of them speak for */
+export function poolReads(reads) {
+  const covers = sharedSpans(...reads.map((read) => read.covers));
+  const slots = reads.flatMap((read) => slotsWithin(covers, read.slots));
+  return goodRead(slots, covers);
 }
