@@ -21,7 +21,7 @@ export const LIGHT = {
     filled: BRAND_TONES.charcoal,
     selected: { fill: LIME, border: CHARCOAL, ink: CHARCOAL },
     plain: { fill: '#FFFFFF', border: '#E3E0D6', ink: CHARCOAL },
-    tinted: { fill: '#EAE7DD', border: '#EAE7DD', ink: CHARCOAL },
+    tinted: { fill: '#E8E4D8', border: '#E8E4D8', ink: CHARCOAL },
     muted: { fill: PAPER, border: '#D6D2C5', ink: '#605E55' },
     warning: { fill: '#FFF1D6', border: '#EFD49C', ink: '#7A4A00' },
     danger: { fill: '#FDEAE5', border: '#F3C3B8', ink: '#A82A12' },

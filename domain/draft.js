@@ -3,17 +3,17 @@ import { findService, maxPersonsOf } from './catalogue.js';
 import { ALL_WEEKDAYS } from './days.js';
 import { QUICK_RANGES, WINDOWS } from './ranges.js';
 
-/** The form's steps in order, each with the settings that it asks for. */
-export const FIELDS_BY_STEP = {
-  authority: ['authority'],
-  service: ['serviceId'],
-  locations: ['locationIds'],
-  when: ['dateFrom', 'dateTo', 'weekdays', 'timeFrom', 'timeTo', 'persons'],
-};
-
-export const STEPS = Object.keys(FIELDS_BY_STEP);
-
-const FIELDS = Object.values(FIELDS_BY_STEP).flat();
+const FIELDS = [
+  'authority',
+  'serviceId',
+  'locationIds',
+  'dateFrom',
+  'dateTo',
+  'weekdays',
+  'timeFrom',
+  'timeTo',
+  'persons',
+];
 
 export const settingsOf = (monitor) =>
   Object.fromEntries(FIELDS.map((field) => [field, monitor[field]]));
@@ -33,15 +33,13 @@ export const blankDraft = (today) => ({
   persons: 1,
 });
 
-export const withAuthority = (draft, authority) =>
-  authority === draft.authority ? draft : { ...draft, authority, serviceId: null, locationIds: [] };
-
 /** Keeps the locations and party size that the new service can take, and ticks an only location. */
 export function withService(draft, serviceId) {
   const service = findService(serviceId);
   const offered = service.locationIds;
   return {
     ...draft,
+    authority: service.authority,
     serviceId,
     locationIds: offered.filter((id) => offered.length === 1 || draft.locationIds.includes(id)),
     persons: Math.min(draft.persons, maxPersonsOf(service)),

@@ -2,17 +2,18 @@
 import { isWatched } from './outlook.js';
 
 /**
- * Only a monitor that is being checked knows that a slot is still open.
+ * A slot is known to be open only while its monitor runs and its location can be read.
  * @returns {'open' | 'gone' | 'unchecked'}
  */
-function availabilityOf({ open, slotStart }, monitor, { now, today }) {
+function availabilityOf({ open, slotStart, locationId }, monitor, { now, today }) {
   if (open === false || Date.parse(slotStart) <= now) return 'gone';
-  return open && isWatched(monitor, today) ? 'open' : 'unchecked';
+  const isChecked = isWatched(monitor, today) && !monitor.degradedLocationIds.includes(locationId);
+  return open && isChecked ? 'open' : 'unchecked';
 }
 
 /**
  * The lead is the tapped alert's match, drawn from the alert itself if the monitor does not list
- * it, and otherwise the earliest open slot.
+ * it, and otherwise a running monitor's earliest slot that has not gone.
  * @param {object} monitor
  * @param {{ matchId?: string, slot?: { location: string, slotStart: string } }} alert
  * @param {{ now: number, today: string }} clock
@@ -27,6 +28,6 @@ export function slotsOf(monitor, { matchId, slot }, clock) {
   const lead =
     listed.find(({ isAlerted }) => isAlerted) ??
     (slot && shown({ ...slot, id: matchId })) ??
-    listed.find(({ availability }) => availability === 'open');
+    listed.find(({ availability }) => availability !== 'gone' && isWatched(monitor, clock.today));
   return { lead, others: listed.filter((match) => match !== lead) };
 }

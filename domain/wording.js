@@ -19,7 +19,7 @@ export function createWording(locale, isAbroad = false) {
     clock,
     service: (id) => nameIn(locale, findService(id)),
     location: (id) => nameIn(locale, findLocation(id)),
-    locationList: (ids) => ids.map(say.location).join(', '),
+    locationList: (ids) => ids.map(say.location).join(' · '),
     locations: (ids) =>
       ids.length === 1 ? say.location(ids[0]) : t('monitor.locations', { count: ids.length }),
 

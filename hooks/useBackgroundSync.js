@@ -14,6 +14,7 @@ import {
   saveRefused,
 } from '../redux/slices/monitorsSlice';
 import { connectionChanged } from '../redux/slices/sessionSlice';
+import { listen } from '../services/guards';
 import { showProblem } from '../services/toast';
 import useSentences from './useSentences';
 import useServices from './useServices';
@@ -59,8 +60,9 @@ export default function useBackgroundSync() {
   const isRefused = useSelector(selectConnection) === 'refused';
 
   useEffect(() => {
+    const report = (entitlement) => dispatch(entitlementReported(entitlement));
     const stops = [
-      billing?.onEntitlementChange((entitlement) => dispatch(entitlementReported(entitlement))),
+      listen(() => billing?.onEntitlementChange(report)),
       dispatch(addListener({ matcher: isNewsForServer, effect: syncer.sync })),
       followAppState(syncer),
       followNetwork(syncer, dispatch),

@@ -2,15 +2,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  FIELDS_BY_STEP,
-  STEPS,
-  blankDraft,
-  haveSameSettings,
-  settingsOf,
-  withAuthority,
-  withService,
-} from '../domain/draft';
+import { blankDraft, haveSameSettings, settingsOf, withService } from '../domain/draft';
 import { findErrors, monitorFormSchema } from '../domain/schemas';
 import { selectMonitor } from '../redux/selectors';
 import { changeMonitor, createMonitor } from '../redux/thunks';
@@ -21,6 +13,8 @@ import usePlanGate from './usePlanGate';
 import useSentences from './useSentences';
 import useServiceSearch from './useServiceSearch';
 import useServices from './useServices';
+
+const STEPS = ['authority', 'service', 'locations', 'when'];
 
 export default function useMonitorForm() {
   const dispatch = useDispatch();
@@ -33,10 +27,12 @@ export default function useMonitorForm() {
 
   const [initial] = useState(() => (saved ? settingsOf(saved) : blankDraft(today)));
   const [draft, setDraft] = useState(initial);
+  // Apart from the draft, so that a look at another city's list loses no chosen service.
+  const [browsedAuthority, setBrowsedAuthority] = useState(initial.authority);
   const [hasSkippedLocations, setHasSkippedLocations] = useState(false);
   const isChanged = !haveSameSettings(draft, initial);
   const { step, goTo, leave, ...steps } = useFormSteps(saved ? 'when' : 'authority', isChanged);
-  const search = useServiceSearch(draft.authority);
+  const search = useServiceSearch(browsedAuthority);
   const errors = findErrors(monitorFormSchema, draft, { today, savedDateFrom: initial.dateFrom });
 
   const advance = () => goTo(STEPS[STEPS.indexOf(step) + 1]);
@@ -53,38 +49,44 @@ export default function useMonitorForm() {
   }
 
   function save() {
-    const [field] = Object.keys(errors);
-    if (!field) {
+    if (Object.keys(errors).length === 0) {
       whenThereIsRoom({ active: true, ...saved, ...draft }, () => leave(store));
-      return;
+    } else if ('locationIds' in errors) {
+      setHasSkippedLocations(true);
+      goTo('locations');
+    } else {
+      // The error stands beside its field too, but that may be scrolled out of sight.
+      showProblem(t('form.notSaved'));
     }
-    // The error stands beside its field too, but that may be scrolled out of sight.
-    showProblem(t('form.notSaved'));
-    const faultyStep = STEPS.find((each) => FIELDS_BY_STEP[each].includes(field));
-    setHasSkippedLocations(faultyStep === 'locations');
-    if (faultyStep !== step) goTo(faultyStep);
   }
+
+  // A tap on an authority or a service moves on by itself, so Next waits until there is one.
+  const isAnswered = {
+    authority: browsedAuthority !== null,
+    service: browsedAuthority === draft.authority,
+  };
 
   return {
     ...steps,
     step,
     progress: { step: STEPS.indexOf(step) + 1, total: STEPS.length },
     isEditing: Boolean(saved),
-    // A tap on an authority or a service moves on by itself, so Next waits until there is one.
-    hasAnswer: draft[FIELDS_BY_STEP[step][0]] !== null,
+    hasAnswer: isAnswered[step] ?? true,
+    locationsError: step === 'locations' && hasSkippedLocations && errors.locationIds,
     next,
     save,
     fields: {
       draft,
-      errors: { ...errors, locationIds: hasSkippedLocations ? errors.locationIds : undefined },
+      errors,
       today,
+      browsedAuthority,
       search,
       Picker: platform.Picker,
       onGoTo: goTo,
       onChange: (changes) => setDraft((current) => ({ ...current, ...changes })),
       onChooseAuthority(authority) {
-        if (authority !== draft.authority) search.type('');
-        setDraft(withAuthority(draft, authority));
+        if (authority !== browsedAuthority) search.type('');
+        setBrowsedAuthority(authority);
         advance();
       },
       onChooseService(serviceId) {

@@ -1,7 +1,7 @@
 /** Whether alerts can reach this phone, and the ways to make them. */
 import { useSelector } from 'react-redux';
 import { selectNotifications } from '../redux/selectors';
-import { withDeadline } from '../services/deadline';
+import { withDeadline } from '../services/guards';
 import { showProblem } from '../services/toast';
 import useOpeners from './useOpeners';
 import useSentences from './useSentences';

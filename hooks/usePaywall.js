@@ -26,6 +26,8 @@ export default function usePaywall() {
   );
 
   function pauseInstead() {
+    // A second tap would close the screen underneath too.
+    if (!navigation.isFocused()) return;
     inTheWay.forEach(({ id }) => dispatch(changeMonitor(id, { active: false })));
     navigation.goBack();
   }

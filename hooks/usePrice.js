@@ -1,6 +1,6 @@
 /** Pro's price, fetched from the store. */
 import { useEffect, useState } from 'react';
-import { withDeadline } from '../services/deadline';
+import { withDeadline } from '../services/guards';
 import useServices from './useServices';
 
 const PRICE_DEADLINE_MS = 10_000;

@@ -7,6 +7,7 @@ import { readLink, readPayload } from '../domain/payloads';
 import useSentences from '../hooks/useSentences';
 import useServices from '../hooks/useServices';
 import { selectIsOnboarded } from '../redux/selectors';
+import { listen } from '../services/guards';
 import { hideToast, showProblem, showToast } from '../services/toast';
 
 function actionFor({ kind, monitorId, matchId, slot }, currentScreen) {
@@ -53,19 +54,18 @@ export default function useAlertRouting(navigation, isReady) {
       Linking.clearInitialURL();
     }
 
-    follow(Linking.getLinkingURL());
-    const links = Linking.addEventListener('url', ({ url }) => follow(url));
-    const stopTaps = push?.onTap((payload) => open(readPayload(payload)));
-    const stopArrivals = push?.onReceive((payload) => {
-      const alert = readPayload(payload);
+    function announce(alert) {
       syncer.sync();
       showToast({ ...describe(alert), icon: 'notifications', onPress: () => open(alert) });
-    });
+    }
 
-    return () => {
-      links.remove();
-      stopTaps?.();
-      stopArrivals?.();
-    };
+    follow(Linking.getLinkingURL());
+    const links = Linking.addEventListener('url', ({ url }) => follow(url));
+    const stops = [
+      () => links.remove(),
+      listen(() => push?.onTap((payload) => open(readPayload(payload)))),
+      listen(() => push?.onReceive((payload) => announce(readPayload(payload)))),
+    ];
+    return () => stops.forEach((stop) => stop?.());
   }, [isReady, push, syncer]);
 }

@@ -44,19 +44,19 @@ export default function MonitorDetail() {
           {...detail.noteActions}
         />
         <MonitorActions monitor={monitor} today={today} {...detail.actions} />
-        {!slots.lead && (
-          <Section title={t('detail.lookYourself')}>
-            <Card>
-              <SiteGuide buttonTone={isRunning ? 'filled' : 'tinted'} {...site} />
-            </Card>
-          </Section>
-        )}
         {slots.others.length > 0 && (
           <MatchList
             title={t(slots.lead ? 'detail.moreMatches' : 'detail.recentMatches')}
             matches={slots.others}
             onOpen={booking.visit}
           />
+        )}
+        {!slots.lead && (
+          <Section title={t('detail.lookYourself')}>
+            <Card>
+              <SiteGuide buttonTone={isRunning ? 'filled' : 'tinted'} {...site} />
+            </Card>
+          </Section>
         )}
       </ScrollBody>
       <BookedSheet {...booking.sheet} />

@@ -4,7 +4,6 @@ import Header from '../components/common/Header';
 import Progress from '../components/common/Progress';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
-import Text from '../components/common/Text';
 import Panel from '../components/Onboarding/Panel';
 import useOnboarding from '../hooks/useOnboarding';
 import useSentences from '../hooks/useSentences';
@@ -16,20 +15,11 @@ export default function Onboarding() {
   return (
     <Screen
       header={<Header title={t('common.appName')} onBack={back} />}
-      footer={
-        <>
-          {promptsNext && (
-            <Text variant="small" tone="muted" centered>
-              {t('onboarding.promptFollows')}
-            </Text>
-          )}
-          <Button label={t('onboarding.continue')} busy={isFinishing} onPress={next} />
-        </>
-      }
+      footer={<Button label={t('onboarding.continue')} busy={isFinishing} onPress={next} />}
     >
       <ScrollBody>
         <Progress {...progress} />
-        <Panel name={panel} />
+        <Panel name={panel} promptsNext={promptsNext} />
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,5 @@
-/** The slot to race for, with the way to book it. It is lime only while it may still be had. */
+/** The slot to race for, with the way to book it. It is lime only while it is known to be open. */
 import { View } from 'react-native';
-import { findLocation, nameIn } from '../../domain/catalogue';
 import { slotDay, slotTime } from '../../domain/days';
 import useSentences from '../../hooks/useSentences';
 import Captioned from '../common/Captioned';
@@ -36,7 +35,7 @@ export default function LeadSlot({ monitor, slot, onOpen, onOpenInBrowser }) {
       </View>
       <SiteGuide
         monitor={monitor}
-        place={location ?? nameIn('nl', findLocation(locationId))}
+        place={location ?? say.location(locationId)}
         tone={tone}
         buttonTone={buttonTone}
         onOpen={onOpen}

@@ -50,6 +50,6 @@ export default function MonitorActions({
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, minWidth: '48%' },
+  half: { flexGrow: 1, minWidth: '48.5%' },
   whole: { width: '100%' },
 });

@@ -5,7 +5,7 @@ import Card from '../common/Card';
 import Row from '../common/Row';
 import Tick from '../common/Tick';
 
-export default function AuthorityStep({ draft, onChooseAuthority }) {
+export default function AuthorityStep({ browsedAuthority, onChooseAuthority }) {
   const { t } = useSentences();
   return (
     <Card list>
@@ -14,8 +14,8 @@ export default function AuthorityStep({ draft, onChooseAuthority }) {
           key={authority}
           icon={authority === 'IND' ? 'earth-outline' : 'business-outline'}
           title={t(`authorities.${authority}.name`)}
-          details={[t(`authorities.${authority}.offers`)]}
-          accessory={authority === draft.authority ? <Tick checked round /> : undefined}
+          details={[t(`authorities.${authority}.kind`)]}
+          accessory={authority === browsedAuthority ? <Tick checked round /> : undefined}
           onPress={() => onChooseAuthority(authority)}
         />
       ))}

@@ -5,9 +5,8 @@ import useSentences from '../../hooks/useSentences';
 import Card from '../common/Card';
 import ChoiceRow from '../common/ChoiceRow';
 import Fact from '../common/Fact';
-import FieldError from '../common/FieldError';
 
-export default function LocationsStep({ draft, errors, onChange }) {
+export default function LocationsStep({ draft, onChange }) {
   const { t, say, locale } = useSentences();
   const { locationIds: offered, note } = findService(draft.serviceId);
   const hasAll = draft.locationIds.length === offered.length;
@@ -19,7 +18,6 @@ export default function LocationsStep({ draft, errors, onChange }) {
           {note[locale]}
         </Fact>
       )}
-      <FieldError error={errors.locationIds} />
       {offered.length > 1 && (
         <Card list>
           <ChoiceRow

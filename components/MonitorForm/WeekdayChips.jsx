@@ -1,4 +1,6 @@
-/** The days of the week. From Every day, a tap on Wednesday means only Wednesday. */
+/** The days of the week. From Any, a tap on Wednesday means only Wednesday. */
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { ALL_WEEKDAYS } from '../../domain/days';
 import { toggled } from '../../domain/draft';
 import useSentences from '../../hooks/useSentences';
@@ -18,7 +20,9 @@ export default function WeekdayChips({ draft, errors, onChange }) {
       <Wrap>
         <Chip
           role="checkbox"
-          label={t('monitor.everyDay')}
+          style={styles.cell}
+          label={t('form.any')}
+          spokenLabel={t('form.anyDay')}
           checked={isEveryDay}
           onPress={() => choose([])}
         />
@@ -26,6 +30,7 @@ export default function WeekdayChips({ draft, errors, onChange }) {
           <Chip
             key={weekday}
             role="checkbox"
+            style={styles.cell}
             label={t(`weekdays.short.${weekday}`)}
             spokenLabel={t(`weekdays.long.${weekday}`)}
             checked={singledOut.includes(weekday)}
@@ -37,3 +42,6 @@ export default function WeekdayChips({ draft, errors, onChange }) {
     </Section>
   );
 }
+
+// Four to a row at one width, so that ticking a day does not move the next from under the thumb.
+const styles = StyleSheet.create({ cell: { minWidth: '22.5%', paddingHorizontal: SPACE.xs } });

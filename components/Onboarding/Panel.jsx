@@ -11,18 +11,19 @@ const PICTURES = {
   independent: { icon: 'compass', openSpot: 1 },
 };
 
-export default function Panel({ name }) {
+export default function Panel({ name, promptsNext }) {
   const { t } = useSentences();
   return (
     <>
       <View style={styles.picture}>
-        <Mark {...PICTURES[name]} style={styles.mark} />
+        <Mark {...PICTURES[name]} large />
       </View>
       <View aria-live="polite" style={styles.words}>
         <Text role="heading" aria-level={2} variant="display">
           {t(`onboarding.${name}.title`)}
         </Text>
         <Text tone="muted">{t(`onboarding.${name}.message`)}</Text>
+        {promptsNext && <Text variant="strong">{t('onboarding.promptFollows')}</Text>}
       </View>
     </>
   );
@@ -30,7 +31,6 @@ export default function Panel({ name }) {
 
 const styles = StyleSheet.create({
   picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  mark: { flexGrow: 1, flexBasis: 120, maxHeight: 232 },
   // The same height on every panel keeps the picture still.
   words: { gap: SPACE.md, minHeight: 176 },
 });

@@ -6,7 +6,14 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Chip({ role = 'radio', label, spokenLabel = label, checked, onPress }) {
+export default function Chip({
+  role = 'radio',
+  label,
+  spokenLabel = label,
+  checked,
+  style,
+  onPress,
+}) {
   const { surface } = useTheme();
   const tone = checked ? 'selected' : 'plain';
   return (
@@ -15,7 +22,7 @@ export default function Chip({ role = 'radio', label, spokenLabel = label, check
       label={spokenLabel}
       aria-checked={checked}
       onPress={() => onPress()}
-      style={[styles.chip, surface[tone]]}
+      style={[styles.chip, surface[tone], style]}
     >
       {checked && <Icon name="checkmark" size="sm" tone={tone} />}
       <Text variant="label" tone={tone}>
@@ -27,6 +34,7 @@ export default function Chip({ role = 'radio', label, spokenLabel = label, check
 
 const styles = StyleSheet.create({
   chip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

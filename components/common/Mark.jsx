@@ -10,19 +10,19 @@ const GRID = [
   [6, 7, 8],
 ];
 
-export default function Mark({ icon, openSpot = 5, style = styles.usual }) {
+export default function Mark({ icon, openSpot = 5, large = false }) {
   const { surface } = useTheme();
   const draw = (spot) =>
     spot === openSpot ? (
       <View key={spot} style={[styles.spot, styles.open, surface.lime]}>
-        <Icon name={icon} size="lg" tone="lime" />
+        <Icon name={icon} size={large ? 'xl' : 'lg'} tone="lime" />
       </View>
     ) : (
       <View key={spot} style={[styles.spot, surface.tinted]} />
     );
 
   return (
-    <View aria-hidden style={[styles.grid, style]}>
+    <View aria-hidden style={[styles.grid, large && styles.large]}>
       {GRID.map((spots) => (
         <View key={spots[0]} style={styles.row}>
           {spots.map(draw)}
@@ -33,8 +33,8 @@ export default function Mark({ icon, openSpot = 5, style = styles.usual }) {
 }
 
 const styles = StyleSheet.create({
-  usual: { width: 148 },
-  grid: { aspectRatio: 1, gap: SPACE.sm },
+  grid: { width: 148, aspectRatio: 1, gap: SPACE.sm },
+  large: { width: '60%' },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.sm },
   spot: { flex: 1, borderRadius: '28%' },
   open: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill },

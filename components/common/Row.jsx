@@ -27,8 +27,7 @@ export default function Row({ icon, tone, title, details = [], accessory, onPres
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      label={title}
-      accessibilityHint={lines.join('. ')}
+      label={[title, ...lines].join(', ')}
       onPress={() => onPress()}
       style={styles.row}
       {...props}

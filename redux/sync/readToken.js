@@ -1,6 +1,6 @@
 /** Asks the push channel for its token, and notes what the answer means for alerts. */
 import { deviceSchema } from '../../domain/schemas';
-import { withDeadline } from '../../services/deadline';
+import { withDeadline } from '../../services/guards';
 import { notificationsChanged } from '../slices/sessionSlice';
 
 const TOKEN_DEADLINE_MS = 5_000;

@@ -1,7 +1,7 @@
 /** Whose booking sites can be watched. */
 export default {
-  IND: { name: 'IND', offers: 'Immigration service: biometrics and collecting documents' },
-  DEN_HAAG: { name: 'Den Haag', offers: 'Passport, ID card, registration and more' },
-  ROTTERDAM: { name: 'Rotterdam', offers: 'Passport, ID card, registration and more' },
-  UTRECHT: { name: 'Utrecht', offers: 'Passport, ID card, registration and more' },
+  IND: { name: 'IND', kind: 'Immigration service, nationwide' },
+  DEN_HAAG: { name: 'Den Haag', kind: 'City hall (gemeente)' },
+  ROTTERDAM: { name: 'Rotterdam', kind: 'City hall (gemeente)' },
+  UTRECHT: { name: 'Utrecht', kind: 'City hall (gemeente)' },
 };

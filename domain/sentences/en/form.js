@@ -26,6 +26,8 @@ export default {
   dateFrom: 'First day',
   dateTo: 'Last day',
   weekdays: 'Days of the week',
+  any: 'Any',
+  anyDay: 'Any day',
   timeOfDay: 'Time of day',
   windows: { anyTime: 'Any time', outsideWork: 'Outside working hours', custom: 'Choose times' },
   timeFrom: 'Start time',

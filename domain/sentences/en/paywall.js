@@ -11,5 +11,5 @@ export default {
   stayFreeHow: 'Your active monitor is %{service}.',
   pauseInstead: 'Pause it and continue',
   terms:
-    'Pro is paid through your app store account. It renews every month until you cancel it in the store, at least 24 hours before it renews. Plekje cannot promise that a slot will open.',
+    'Pro is paid through your app store account. It renews every month, unless you cancel it in the store at least 24 hours before. Plekje cannot promise that a slot will open.',
 };

@@ -26,6 +26,8 @@ export default {
   dateFrom: 'Eerste dag',
   dateTo: 'Laatste dag',
   weekdays: 'Dagen van de week',
+  any: 'Alle',
+  anyDay: 'Alle dagen',
   timeOfDay: 'Tijdstip',
   windows: { anyTime: 'Elk tijdstip', outsideWork: 'Buiten werktijd', custom: 'Zelf kiezen' },
   timeFrom: 'Begintijd',

@@ -1,4 +1,4 @@
-/** Push and billing are a publisher's code, and a call of theirs that hangs must not hang the app. */
+/** Push and billing are a publisher's code, and their failures must not take the app down. */
 
 /** Settles as `call` does, or rejects once `ms` have passed. */
 export async function withDeadline(ms, call) {
@@ -10,5 +10,15 @@ export async function withDeadline(ms, call) {
     return await Promise.race([call(), deadline]);
   } finally {
     clearTimeout(timer);
+  }
+}
+
+/** Gives what `subscribe` gives, its unsubscribe. If it throws, the app runs on without those events. */
+export function listen(subscribe) {
+  try {
+    return subscribe();
+  } catch (error) {
+    console.error(error);
+    return undefined;
   }
 }
