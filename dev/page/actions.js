@@ -1,8 +1,12 @@
+import { createEmitter } from '../standIns/emitter.js';
 import { byId } from './dom.js';
 
 const SHOWN_MS = 8000;
 
+const successes = createEmitter();
 let latestAction = 0;
+
+export const afterEachAction = successes.on;
 
 export async function callPanelApi(method, path, body) {
   const response = await fetch(`/dev/api/${path}`, {
@@ -36,6 +40,7 @@ export async function perform(busyText, action) {
   show('busy', busyText);
   try {
     showIfLatest('done', await action());
+    successes.emit();
   } catch (error) {
     showIfLatest('failed', error.message);
   }

@@ -3,7 +3,7 @@
  * It is not bundled, so that it stays up when the app does not build.
  */
 import { createBrowserPhone } from '../standIns/browserPhone.js';
-import { callPanelApi } from './actions.js';
+import { afterEachAction, callPanelApi } from './actions.js';
 import { bindFold } from './fold.js';
 import { bindPhoneCard } from './phoneCard.js';
 import { ask, bindScreen, browse } from './screen.js';
@@ -23,3 +23,5 @@ bindTryCard({ onPublished: showPlaceOf });
 bindTray(phone, { onTap: fold });
 bindPhoneCard(phone);
 bindSitesCard(options);
+
+afterEachAction(phone.revisitApp);

@@ -34,6 +34,8 @@ export function browse(url, officialUrl) {
   return present(root, [{ button: done }]);
 }
 
+export const closeBrowser = () => document.querySelector('.browser [data-part=done]')?.click();
+
 export function bindScreen(phone) {
   let frame = null;
 
@@ -43,13 +45,12 @@ export function bindScreen(phone) {
   }
 
   function kill() {
+    closeBrowser();
     frame?.remove();
     frame = null;
   }
 
   watch(phone.memory, ['app'], ({ app }) => {
-    // The in-app browser belongs to the app, and would hide what a tapped alert opens.
-    document.querySelector('.browser [data-part=done]')?.click();
     if (app === 'closed') kill();
     else if (!frame) launch();
     byId('screen').dataset.app = app;

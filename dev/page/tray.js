@@ -1,4 +1,5 @@
 import { byId, clockTime, stamp, watch } from './dom.js';
+import { closeBrowser } from './screen.js';
 
 const ON_HOME_SCREEN = 3;
 
@@ -15,6 +16,7 @@ export function bindTray(phone, { onTap }) {
     const { root, open } = stamp('alert', { title, body, time: clockTime(receivedAt) });
     open.addEventListener('click', () => {
       onTap();
+      closeBrowser();
       phone.tap(notification);
     });
     return root;

@@ -27,7 +27,7 @@ export function bindTryCard({ onPublished }) {
       const { slot, message } = await callPanelApi('POST', 'matching-slots', {
         monitorId: choice.value,
       });
-      await onPublished(slot);
+      if (slot) await onPublished(slot);
       return message;
     }),
   );

@@ -36,16 +36,18 @@ export function createBrowserPhone({ ask, browse }) {
 
   /** Settings and the store are other apps, so Plekje learns of a change when it returns. */
   async function inAnotherApp(errand) {
-    const { app } = memory.read();
-    if (app === 'open') memory.write({ app: 'background' });
+    const wasOpen = memory.read().app === 'open';
+    if (wasOpen) memory.write({ app: 'background' });
     await errand();
-    memory.write({ app });
+    if (wasOpen) memory.write({ app: 'open' });
   }
 
   const decide = (allowed) => (allowed ? phone.push.allow() : phone.push.deny());
 
   return {
     ...phone,
+    /** Leaves the app and returns, which makes it sync. A browser has no pull to refresh. */
+    revisitApp: () => inAnotherApp(() => {}),
     setNotifications: (allowed) => inAnotherApp(() => decide(allowed)),
     platform: {
       openInAppBrowser: (url) => browse(standInFor(url), url),

@@ -8,7 +8,8 @@ export function createEmitter() {
         handlers.delete(handler);
       };
     },
-    emit: (value) => [...handlers].forEach((handler) => handler(value)),
+    // One handler may unsubscribe a later one.
+    emit: (value) => [...handlers].forEach((handler) => handlers.has(handler) && handler(value)),
     isHeard: () => handlers.size > 0,
     clear: () => handlers.clear(),
   };

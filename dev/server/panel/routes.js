@@ -7,6 +7,8 @@ import { readFault, readFutureSlot, readPlace, readSlot } from './input.js';
 import { SITE_NAMES, nameOfFault, panelOptions, standInUrl } from './options.js';
 import { DevRefusal } from '../refusal.js';
 
+const NO_MONITOR = 'No monitor is running. Create or resume one in the app first.';
+
 const { say } = createWording('en');
 
 const when = ({ day, time, persons }) =>
@@ -46,9 +48,10 @@ export function panelRoutes({ server, sites, installs }) {
   routes.post('/matching-slots', async (request, response) => {
     const monitors = await installs.runningMonitors(request);
     const monitor = monitors.find(({ id }) => id === request.body?.monitorId) ?? monitors[0];
-    if (!monitor)
-      throw new DevRefusal(409, 'No monitor is running. Create or resume one in the app.');
-    response.json(await checkPublished(await publishMatchingSlot({ server, sites }, monitor)));
+    if (!monitor) return response.json({ message: NO_MONITOR });
+    return response.json(
+      await checkPublished(await publishMatchingSlot({ server, sites }, monitor)),
+    );
   });
 
   routes.get('/slots', ({ query }, response) => {
