@@ -1,0 +1,60 @@
+/** The panel's controls for the booking sites. */
+import { addDays, dutchToday } from '../../domain/days.js';
+import { expect, test } from './support/fixtures.js';
+import { createMonitor, press, shown, startWatching } from './support/journeys.js';
+
+const SLOT = {
+  serviceId: 'ind-biometrics',
+  locationId: 'ind-amsterdam',
+  day: addDays(dutchToday(), 9),
+  time: '10:20',
+};
+
+test('without a monitor, the panel says to create one', async ({ panel }) => {
+  await panel.root.getByRole('button', { name: 'Publish a matching slot' }).click();
+  await expect(panel.outcome).toContainText('No monitor is running');
+});
+
+test('a chosen slot has a party size, and can be taken away', async ({ app, panel, stack }) => {
+  await startWatching(app, panel, { serviceId: 'ind-biometrics', persons: 4 });
+
+  await panel.publishSlot({ ...SLOT, persons: 4 });
+  expect(stack.sites.list(SLOT)).toEqual([{ ...SLOT, persons: 4 }]);
+  await expect(shown(app, 'Found')).toBeVisible();
+
+  await panel.takeSlotAway();
+  expect(stack.sites.list(SLOT)).toEqual([]);
+  await expect(shown(app, 'Searching')).toBeVisible();
+});
+
+test('Check now spares a Free monitor the wait', async ({ app, panel, stack }) => {
+  await startWatching(app, panel);
+  stack.sites.publish(SLOT);
+  await panel.checkNow();
+  await expect(panel.alerts).toContainText(SLOT.time);
+});
+
+test('a site can be broken and mended, even after it was paused', async ({ app, panel }) => {
+  await startWatching(app, panel);
+  const warning = shown(app, /Source temporarily unavailable/);
+
+  await panel.setFault('IND', 'rate-limited');
+  await expect(warning).toBeVisible();
+
+  await panel.setFault('IND', null);
+  await expect(warning).toBeHidden();
+});
+
+test('with several monitors, the matching slot is for the chosen one', async ({ app, panel }) => {
+  await startWatching(app, panel);
+  await press(app, 'Free plan');
+  await press(app, 'Subscribe');
+  await createMonitor(app, { serviceId: 'utrecht-first-registration' });
+  const choice = panel.root.getByRole('combobox', { name: 'For monitor' });
+  await expect(choice.getByRole('option')).toHaveText([/newest/, /registration/, /Biometrics/]);
+
+  expect(await panel.publishMatchingSlot()).toMatchObject({ locationId: 'utrecht-stadskantoor' });
+  await choice.selectOption({ index: 2 });
+  expect(await panel.publishMatchingSlot()).toMatchObject({ locationId: 'ind-amsterdam' });
+  await expect(panel.alerts).toHaveCount(2);
+});
