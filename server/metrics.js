@@ -4,7 +4,7 @@
  * @typedef {ReturnType<typeof createMetrics>} Metrics
  */
 import express from 'express';
-import { Gauge, Histogram, Registry } from 'prom-client';
+import { Gauge, Histogram, Registry, collectDefaultMetrics } from 'prom-client';
 import { findWorstLateness } from './db/feeds.js';
 import { findOutboxAge } from './db/outbox.js';
 import { findSiteHealth } from './db/readings.js';
@@ -14,6 +14,8 @@ const SECONDS = [0.1, 0.25, 0.5, 1, 2, 5, 15, 60, 300];
 /** Gauges come from the database and speak for all processes. Histograms speak for this one. */
 export function createMetrics({ pool, intervals }) {
   const registry = new Registry();
+  collectDefaultMetrics({ register: registry });
+
   const define = (Metric, name, help, options) =>
     new Metric({ name: `plekje_${name}`, help, registers: [registry], ...options });
 

@@ -30,11 +30,9 @@ export function createPool(connectionString, log, max = 8) {
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    onConnect: (client) => {
-      client.on('error', (err) => log.warn({ err }, 'database connection lost'));
-      return client.query(SESSION_SETTINGS);
-    },
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'connection lost')));
   pool.on('error', (err) => log.debug({ err }, 'idle connection discarded'));
   return pool;
 }

@@ -1,0 +1,93 @@
+/** One check of a feed: read its watched locations once for everybody, then match, Pro first. */
+import { PLANS } from '../../domain/plans.js';
+import { beginCheck, handBackTurn, skipMissedTurns } from '../db/feeds.js';
+import { queueChecks } from '../db/jobs.js';
+import { findFirstCheckLocations } from '../db/readings.js';
+import { findWatchedLocations } from '../db/watches.js';
+import { applyRead } from './applyRead.js';
+import { heedRead } from './manners.js';
+import { matchPlan } from './matchPlan.js';
+
+/** However fast people save monitors for new days, a location is not read more often than this. */
+const READ_SPACING_SECONDS = 3;
+
+const idsOf = (locations) => locations.map(({ id }) => id);
+const msSince = (start) => Math.round(performance.now() - start);
+
+/** A turn reads every watched location. A first check reads only where no recent read will do. */
+async function chooseLocations({ pool, intervals }, feed, force) {
+  if (feed.isTurn || force) {
+    const watched = await findWatchedLocations(pool, feed);
+    return { toRead: watched, locationIds: idsOf(watched) };
+  }
+  const waiting = await findFirstCheckLocations(pool, feed, {
+    recentSeconds: intervals.pro,
+    spacingSeconds: READ_SPACING_SECONDS,
+  });
+  const unread = idsOf(waiting.filter(({ needsRead }) => needsRead));
+  const watched = unread.length > 0 ? await findWatchedLocations(pool, feed) : [];
+  return { toRead: watched.filter(({ id }) => unread.includes(id)), locationIds: idsOf(waiting) };
+}
+
+/** The fastest plan is due at every turn, and Free at the Pro turn nearest to its own time. */
+function gapSecondsFor(plan, feed, intervals) {
+  if (!feed.isTurn) return intervals[plan];
+  return plan === feed.fastestPlan ? 0 : intervals[plan] - intervals.pro / 2;
+}
+
+/** One line a check, with each location's number of slots or why it could not be read. */
+function logCheck(log, read, facts) {
+  const outcomes = Object.entries(read);
+  const locations = Object.fromEntries(
+    outcomes.map(([id, { slots, failure }]) => [id, failure?.message ?? slots.length]),
+  );
+  const level = outcomes.some(([, { failure }]) => failure) ? 'warn' : 'info';
+  log[level]({ ...facts, locations }, 'check');
+}
+
+/**
+ * @param {import('./checker.js').Parts & { closing: AbortSignal }} parts
+ * @param {number} feedId its lock must be held
+ * @param {boolean} force
+ */
+export async function checkFeed(parts, feedId, force) {
+  const { pool, sources, intervals, metrics, log, onAlerts, closing } = parts;
+  const startedAt = performance.now();
+  const feed = await beginCheck(pool, feedId, intervals);
+  if (!feed) return;
+  const { calendar, persons } = feed;
+
+  // The successor comes first, so that a crash in this check costs no more than this check.
+  await queueChecks(pool, [feed.id], feed.secondsToNextTurn);
+  if (feed.isTurn) metrics.checkLateness.observe({ site: feed.site }, feed.secondsLate);
+
+  const { toRead, locationIds } = await chooseLocations(parts, feed, force);
+  if (locationIds.length === 0) return;
+
+  const askedAt = performance.now();
+  const read =
+    toRead.length > 0 ? await sources.read({ calendar, persons, locations: toRead }) : {};
+  const readAt = performance.now();
+  const readMs = msSince(askedAt);
+  if (closing.aborted) {
+    // Closing cut the read short, which says nothing of the site. Another process takes over.
+    if (feed.isTurn) await handBackTurn(pool, feed.id);
+    return;
+  }
+  if (toRead.length > 0) {
+    await applyRead(pool, feed, toRead, read);
+    await heedRead(parts, feed, read);
+  }
+
+  const queued = {};
+  for (const plan of PLANS) {
+    const gapSeconds = force ? 0 : gapSecondsFor(plan, feed, intervals);
+    const alerts = await matchPlan(pool, feed, plan, { locationIds, gapSeconds, readAt });
+    if (alerts === 0) continue;
+    queued[plan] = { alerts, ms: msSince(readAt) };
+    onAlerts();
+  }
+  if (feed.isTurn) await skipMissedTurns(pool, feed.id);
+
+  logCheck(log, read, { calendar, persons, queued, readMs, totalMs: msSince(startedAt) });
+}
