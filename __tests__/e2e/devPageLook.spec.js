@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 import { expect, test } from './support/fixtures.js';
-import { startWatching } from './support/journeys.js';
+import { createFirstMonitor } from './support/journeys.js';
 
 test.use({ viewport: { width: 320, height: 640 } });
 
@@ -20,7 +20,7 @@ test('at phone width the panel folds away, and nothing lies over the app', async
 });
 
 test('axe finds no fault in the dev page, light or dark', async ({ app, panel, page }) => {
-  await startWatching(app, panel);
+  await createFirstMonitor(app, panel);
   await page.setViewportSize({ width: 1280, height: 1200 });
   await panel.setApp('Closed');
   await panel.publishMatchingSlot();

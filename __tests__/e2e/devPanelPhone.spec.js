@@ -1,7 +1,12 @@
 /** The dev page's phone, and the panel's controls for it. */
 import { addDays, dutchToday } from '../../domain/days.js';
 import { expect, test } from './support/fixtures.js';
-import { finishOnboarding, press, shown, startWatching } from './support/journeys.js';
+import {
+  finishOnboarding,
+  pressButton,
+  getVisibleText,
+  createFirstMonitor,
+} from './support/journeys.js';
 import { panelOf } from './support/panel.js';
 
 const WELCOME = 'Know when a slot opens';
@@ -10,24 +15,24 @@ const monitorsOnServer = async ({ pool }) => (await pool.query('SELECT * FROM mo
 
 for (const state of ['Background', 'Closed']) {
   test(`a tap opens the match when the app is: ${state}`, async ({ app, panel }) => {
-    await startWatching(app, panel);
+    await createFirstMonitor(app, panel);
     await panel.setApp(state);
     await expect(panel.phone.getByTitle('Plekje')).toHaveCount(state === 'Closed' ? 0 : 1);
 
     await panel.publishMatchingSlot();
     await panel.phone.getByRole('button', { name: 'Biometrics enrollment' }).click();
-    await expect(shown(app, 'From your alert')).toBeVisible();
+    await expect(getVisibleText(app, 'From your alert')).toBeVisible();
     await expect(panel.alerts).toHaveCount(0);
   });
 }
 
 test('offline, the app notices, its calls fail and alerts wait', async ({ app, panel, stack }) => {
-  await startWatching(app, panel);
+  await createFirstMonitor(app, panel);
   await panel.setConnection('Offline');
-  await expect(shown(app, 'Offline — showing last known status')).toBeVisible();
+  await expect(getVisibleText(app, 'Offline — showing last known status')).toBeVisible();
 
-  await shown(app, 'Biometrics enrollment').click();
-  await press(app, 'Pause');
+  await getVisibleText(app, 'Biometrics enrollment').click();
+  await pressButton(app, 'Pause');
   await panel.publishMatchingSlot();
   await expect.poll(() => stack.relay.messages).toHaveLength(1);
   await expect(panel.alerts).toHaveCount(0);
@@ -39,11 +44,11 @@ test('offline, the app notices, its calls fail and alerts wait', async ({ app, p
 });
 
 test('notifications follow the prompt, the settings and the panel', async ({ app, panel }) => {
-  const banner = shown(app, 'Notifications are off');
+  const banner = getVisibleText(app, 'Notifications are off');
   await finishOnboarding(app, panel, { answer: 'Don’t allow' });
   await expect(banner).toBeVisible();
 
-  await press(app, 'Open system settings');
+  await pressButton(app, 'Open system settings');
   await panel.answer('Allow');
   await expect(banner).toBeHidden();
 
@@ -53,7 +58,7 @@ test('notifications follow the prompt, the settings and the panel', async ({ app
 
 test('a purchase fails, is cancelled or succeeds, and Pro can end', async ({ app, panel }) => {
   await finishOnboarding(app, panel);
-  await press(app, 'Free plan');
+  await pressButton(app, 'Free plan');
 
   const OUTCOMES = {
     Fails: 'The purchase failed',
@@ -62,21 +67,21 @@ test('a purchase fails, is cancelled or succeeds, and Pro can end', async ({ app
   };
   for (const [choice, words] of Object.entries(OUTCOMES)) {
     await panel.setNextPurchase(choice);
-    await press(app, 'Subscribe');
-    await expect(shown(app, words)).toBeVisible();
+    await pressButton(app, 'Subscribe');
+    await expect(getVisibleText(app, words)).toBeVisible();
   }
 
   await panel.endPro();
   await panel.buyOnAnotherPhone();
-  await press(app, 'Free plan');
-  await press(app, 'Restore purchases');
-  await expect(shown(app, 'Pro is restored')).toBeVisible();
+  await pressButton(app, 'Free plan');
+  await pressButton(app, 'Restore purchases');
+  await expect(getVisibleText(app, 'Pro is restored')).toBeVisible();
 });
 
 test('the phone survives a reload, but not a reset', async ({ app, panel, page, stack }) => {
-  await startWatching(app, panel);
-  await press(app, 'Free plan');
-  await press(app, 'Subscribe');
+  await createFirstMonitor(app, panel);
+  await pressButton(app, 'Free plan');
+  await pressButton(app, 'Subscribe');
   await panel.publishMatchingSlot();
   await expect(panel.alerts).toHaveCount(1);
 
@@ -94,11 +99,11 @@ test('the phone survives a reload, but not a reset', async ({ app, panel, page, 
 });
 
 test('another browser profile is another phone', async ({ app, panel, browser, stack }) => {
-  await startWatching(app, panel);
+  await createFirstMonitor(app, panel);
   const otherPage = await browser.newPage();
   await otherPage.goto(stack.url);
   const other = panelOf(otherPage);
-  await startWatching(other.app, other, { serviceId: 'utrecht-first-registration' });
+  await createFirstMonitor(other.app, other, { serviceId: 'utrecht-first-registration' });
 
   await panel.publishMatchingSlot();
   await other.publishMatchingSlot();
@@ -110,7 +115,12 @@ test('another browser profile is another phone', async ({ app, panel, browser, s
 test('the browser’s pickers set dates and times', async ({ app, panel, stack }) => {
   const [dateFrom, dateTo] = [3, 50].map((count) => addDays(dutchToday(), count));
   const window = { timeFrom: '18:15', timeTo: '08:45' };
-  await startWatching(app, panel, { serviceId: 'ind-biometrics', dateFrom, dateTo, ...window });
+  await createFirstMonitor(app, panel, {
+    serviceId: 'ind-biometrics',
+    dateFrom,
+    dateTo,
+    ...window,
+  });
   expect(await monitorsOnServer(stack)).toMatchObject([
     { date_from: dateFrom, date_to: dateTo, time_from: '18:15:00', time_to: '08:45:00' },
   ]);
@@ -118,5 +128,5 @@ test('the browser’s pickers set dates and times', async ({ app, panel, stack }
 
 test('the app runs alone too', async ({ panel, page }) => {
   await panel.root.getByRole('link', { name: 'Open the app alone' }).click();
-  await expect(shown(page, WELCOME)).toBeVisible();
+  await expect(getVisibleText(page, WELCOME)).toBeVisible();
 });

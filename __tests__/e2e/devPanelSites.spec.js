@@ -1,7 +1,12 @@
 /** The panel's controls for the booking sites. */
 import { addDays, dutchToday } from '../../domain/days.js';
 import { expect, test } from './support/fixtures.js';
-import { createMonitor, press, shown, startWatching } from './support/journeys.js';
+import {
+  createMonitor,
+  pressButton,
+  getVisibleText,
+  createFirstMonitor,
+} from './support/journeys.js';
 
 const SLOT = {
   serviceId: 'ind-biometrics',
@@ -16,27 +21,27 @@ test('without a monitor, the panel says to create one', async ({ panel }) => {
 });
 
 test('a chosen slot has a party size, and can be taken away', async ({ app, panel, stack }) => {
-  await startWatching(app, panel, { serviceId: 'ind-biometrics', persons: 4 });
+  await createFirstMonitor(app, panel, { serviceId: 'ind-biometrics', persons: 4 });
 
   await panel.publishSlot({ ...SLOT, persons: 4 });
   expect(stack.sites.list(SLOT)).toEqual([{ ...SLOT, persons: 4 }]);
-  await expect(shown(app, 'Found')).toBeVisible();
+  await expect(getVisibleText(app, 'Found')).toBeVisible();
 
   await panel.takeSlotAway();
   expect(stack.sites.list(SLOT)).toEqual([]);
-  await expect(shown(app, 'Searching')).toBeVisible();
+  await expect(getVisibleText(app, 'Searching')).toBeVisible();
 });
 
 test('Check now spares a Free monitor the wait', async ({ app, panel, stack }) => {
-  await startWatching(app, panel);
+  await createFirstMonitor(app, panel);
   stack.sites.publish(SLOT);
   await panel.checkNow();
   await expect(panel.alerts).toContainText(SLOT.time);
 });
 
 test('a site can be broken and mended, even after it was paused', async ({ app, panel }) => {
-  await startWatching(app, panel);
-  const warning = shown(app, /Source temporarily unavailable/);
+  await createFirstMonitor(app, panel);
+  const warning = getVisibleText(app, /Source temporarily unavailable/);
 
   await panel.setFault('IND', 'rate-limited');
   await expect(warning).toBeVisible();
@@ -46,9 +51,9 @@ test('a site can be broken and mended, even after it was paused', async ({ app, 
 });
 
 test('with several monitors, the matching slot is for the chosen one', async ({ app, panel }) => {
-  await startWatching(app, panel);
-  await press(app, 'Free plan');
-  await press(app, 'Subscribe');
+  await createFirstMonitor(app, panel);
+  await pressButton(app, 'Free plan');
+  await pressButton(app, 'Subscribe');
   await createMonitor(app, { serviceId: 'utrecht-first-registration' });
   const choice = panel.root.getByRole('combobox', { name: 'For monitor' });
   await expect(choice.getByRole('option')).toHaveText([/newest/, /registration/, /Biometrics/]);

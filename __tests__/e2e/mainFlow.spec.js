@@ -1,6 +1,11 @@
 import { formatDay } from '../../domain/sentences/index.js';
 import { expect, test } from './support/fixtures.js';
-import { createMonitor, finishOnboarding, press, shown } from './support/journeys.js';
+import {
+  createMonitor,
+  finishOnboarding,
+  pressButton,
+  getVisibleText,
+} from './support/journeys.js';
 
 const WINDOWS = {
   'beside the panel': { width: 1280, height: 900 },
@@ -14,8 +19,8 @@ for (const [name, viewport] of Object.entries(WINDOWS)) {
     test('an IND slot opens, and its alert leads to the booking page', async ({ app, panel }) => {
       await finishOnboarding(app, panel);
       await createMonitor(app, { serviceId: 'ind-biometrics', locationIds: ['ind-amsterdam'] });
-      await expect(shown(app, 'Searching')).toBeVisible();
-      await expect(shown(app, 'Last checked just now')).toBeVisible();
+      await expect(getVisibleText(app, 'Searching')).toBeVisible();
+      await expect(getVisibleText(app, 'Last checked just now')).toBeVisible();
 
       const { day, time } = await panel.publishMatchingSlot();
       await expect(panel.alerts).toHaveCount(1);
@@ -25,11 +30,11 @@ for (const [name, viewport] of Object.entries(WINDOWS)) {
       );
 
       await panel.tapAlert();
-      await expect(shown(app, 'From your alert')).toBeInViewport();
-      await expect(shown(app, new RegExp(time))).toBeInViewport();
-      await expect(shown(app, 'Open booking site')).toBeInViewport();
+      await expect(getVisibleText(app, 'From your alert')).toBeInViewport();
+      await expect(getVisibleText(app, new RegExp(time))).toBeInViewport();
+      await expect(getVisibleText(app, 'Open booking site')).toBeInViewport();
 
-      await press(app, 'Open booking site');
+      await pressButton(app, 'Open booking site');
       await expect(panel.phone.getByRole('dialog')).toContainText('oap.ind.nl');
       await expect(panel.bookingSite.getByText(`${day} at ${time}, IND Amsterdam`)).toBeVisible();
     });
