@@ -1,6 +1,6 @@
 /**
  * The light and dark palettes. A tone is a fill, a border and an ink that belong together, and each
- * ink has a contrast of at least 4.5:1 on its fill, on a card and on the page.
+ * ink has a contrast of at least 4.5:1 on its fill.
  */
 const CHARCOAL = '#23231F';
 const LIME = '#C9F04B';
@@ -35,6 +35,7 @@ export const DARK = {
   deepShadow: '0 8px 32px rgba(0, 0, 0, 0.8)',
   tones: {
     ...BRAND_TONES,
+    charcoal: { ...BRAND_TONES.charcoal, border: LIME },
     filled: BRAND_TONES.lime,
     selected: BRAND_TONES.lime,
     plain: { fill: '#21211E', border: '#35352F', ink: PAPER },

@@ -9,14 +9,15 @@ const inSameYear = (day, other) => day.slice(0, 4) === other.slice(0, 4);
 
 /**
  * @param {'en' | 'nl'} locale
- * @param {boolean} [isAbroad] whether the reader's clock differs from the Dutch one
+ * @param {boolean} [isAbroad] whether the reader is in another time zone
  */
 export function createWording(locale, isAbroad = false) {
   const t = (key, values) => translate(locale, key, values);
-  const clock = (time) => (isAbroad ? t('monitor.dutchTime', { time }) : time);
+  const zone = isAbroad ? ` ${t('monitor.dutchTime')}` : '';
 
   const say = {
-    clock,
+    /** Goes after a time. */
+    zone,
     service: (id) => nameIn(locale, findService(id)),
     location: (id) => nameIn(locale, findLocation(id)),
     locationList: (ids) => ids.map(say.location).join(' · '),
@@ -38,10 +39,10 @@ export function createWording(locale, isAbroad = false) {
     window({ timeFrom, timeTo }) {
       if (timeFrom === null) return t('monitor.anyTime');
       const key = timeFrom > timeTo ? 'monitor.outsideHours' : 'monitor.betweenHours';
-      return clock(t(key, { timeFrom, timeTo }));
+      return t(key, { timeFrom, timeTo }) + zone;
     },
     slot: (slotStart) =>
-      t('monitor.slot', { day: say.fullDay(slotDay(slotStart)), time: clock(slotTime(slotStart)) }),
+      t('monitor.slot', { day: say.fullDay(slotDay(slotStart)), time: slotTime(slotStart) }) + zone,
 
     age(minutes) {
       if (minutes < 60) return t('monitor.minutesAgo', { count: minutes });

@@ -11,7 +11,7 @@ import {
   selectStorageTrouble,
 } from '../redux/selectors';
 import { storageTroubleChanged } from '../redux/slices/sessionSlice';
-import { showProblem } from '../services/toast';
+import { hideToast, showProblem } from '../services/toast';
 import useChangeMonitor from './useChangeMonitor';
 import useClock from './useClock';
 import useHeartbeat from './useHeartbeat';
@@ -38,7 +38,11 @@ export default function useMonitors() {
   // One stable object, so that a card is redrawn only when its own monitor changes.
   const cardActions = useMemo(
     () => ({
-      open: ({ id }) => navigation.navigate('MonitorDetail', { monitorId: id }),
+      open({ id }) {
+        // An alert's toast would cover the slot that it is about.
+        hideToast();
+        navigation.navigate('MonitorDetail', { monitorId: id });
+      },
       retry: change,
       openSite,
     }),

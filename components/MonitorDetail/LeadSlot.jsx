@@ -1,5 +1,5 @@
 /** The slot to race for, with the way to book it. It is lime only while it is known to be open. */
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { slotDay, slotTime } from '../../domain/days';
 import useSentences from '../../hooks/useSentences';
 import Captioned from '../common/Captioned';
@@ -29,9 +29,14 @@ export default function LeadSlot({ monitor, slot, onOpen, onOpenInBrowser }) {
         <Text variant="title" tone={tone}>
           {say.fullDay(slotDay(slotStart))}
         </Text>
-        <Text variant="display" tone={tone}>
-          {say.clock(slotTime(slotStart))}
-        </Text>
+        <View style={styles.time}>
+          <Text variant="display" tone={tone}>
+            {slotTime(slotStart)}
+          </Text>
+          <Text variant="label" tone={tone}>
+            {say.zone}
+          </Text>
+        </View>
       </View>
       <SiteGuide
         monitor={monitor}
@@ -44,3 +49,5 @@ export default function LeadSlot({ monitor, slot, onOpen, onOpenInBrowser }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ time: { flexDirection: 'row', alignItems: 'baseline' } });

@@ -24,7 +24,7 @@ export default function MonitorActions({
   onDelete,
 }) {
   const { t } = useSentences();
-  const main = { tone: 'filled', style: styles.whole };
+  const main = { tone: 'filled', small: false, style: styles.whole };
   const buttons = {
     booked: { icon: 'checkmark-done', onPress: onBooked },
     pause: { icon: 'pause', onPress: onPause },
@@ -40,6 +40,7 @@ export default function MonitorActions({
         <Button
           key={name}
           tone="plain"
+          small
           label={t(`detail.actions.${name}`)}
           style={styles.half}
           {...buttons[name]}

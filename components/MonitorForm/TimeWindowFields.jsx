@@ -44,7 +44,7 @@ export default function TimeWindowFields({ draft, errors, Picker, onChange }) {
       )}
       {timeFrom !== timeTo && (
         <Text variant="small" tone="muted">
-          {t(meaning, { timeFrom, timeTo: say.clock(timeTo) })}
+          {t(meaning, { timeFrom, timeTo: timeTo + say.zone })}
         </Text>
       )}
     </Section>

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.xs,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     borderRadius: CORNER.pill,
     borderWidth: 1,
   },

@@ -19,7 +19,7 @@ export default {
   earliestOnly: {
     title: 'Rotterdam shows only its earliest time',
     message:
-      'Plekje cannot see later ones. Start today and allow any day and time, so that you miss nothing.',
+      'Plekje cannot see later ones. It works best if you start today and allow any day and time.',
   },
   dates: 'Dates',
   ranges: { twoWeeks: '2 weeks', oneMonth: '1 month', threeMonths: '3 months' },

@@ -13,7 +13,7 @@ export default {
   anyTime: 'Any time',
   betweenHours: '%{timeFrom}–%{timeTo}',
   outsideHours: 'Before %{timeTo} or from %{timeFrom}',
-  dutchTime: '%{time} Dutch time',
+  dutchTime: 'Dutch time',
   slot: '%{day} at %{time}',
   lastChecked: 'Last checked %{age}',
   minutesAgo: { zero: 'just now', one: '1 min ago', other: '%{count} min ago' },

@@ -12,7 +12,7 @@ export default {
   bookNearest: 'Boek %{day}',
   widen: 'Verruim tot %{day}',
   actions: {
-    booked: 'Ik heb geboekt',
+    booked: 'Al geboekt',
     pause: 'Pauzeren',
     resume: 'Hervatten',
     extend: 'Verlengen',

@@ -19,7 +19,7 @@ export default {
   earliestOnly: {
     title: 'Rotterdam toont alleen de eerste vrije tijd',
     message:
-      'Latere tijden ziet Plekje niet. Begin vandaag en kies elke dag en elk tijdstip, dan mis je niets.',
+      'Latere tijden ziet Plekje niet. Het werkt het best als je vandaag begint en elke dag en elk tijdstip toestaat.',
   },
   dates: 'Periode',
   ranges: { twoWeeks: '2 weken', oneMonth: '1 maand', threeMonths: '3 maanden' },

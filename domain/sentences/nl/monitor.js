@@ -13,7 +13,7 @@ export default {
   anyTime: 'Elk tijdstip',
   betweenHours: '%{timeFrom}–%{timeTo}',
   outsideHours: 'Vóór %{timeTo} of vanaf %{timeFrom}',
-  dutchTime: '%{time} Nederlandse tijd',
+  dutchTime: 'Nederlandse tijd',
   slot: '%{day} om %{time}',
   lastChecked: 'Laatste controle %{age}',
   minutesAgo: { zero: 'zojuist', one: '1 min geleden', other: '%{count} min geleden' },

@@ -1,7 +1,7 @@
 /** The three panels of a first launch. */
 export default {
   watches: {
-    title: 'Weet het als er een plekje vrijkomt',
+    title: 'Een seintje als er een plekje vrij is',
     message:
       'Plekje volgt dag en nacht de afsprakensites van de IND, Den Haag, Rotterdam en Utrecht. Je krijgt een melding, ook als de app dicht is.',
   },
