@@ -18,3 +18,9 @@ export const TYPE = {
   label: { fontFamily: SEMIBOLD, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: REGULAR, fontSize: 14, lineHeight: 20 },
 };
+
+/**
+ * Limits on the system's text size, which reaches 3.5 on iOS. The default is WCAG's 200%. Large
+ * variants stop earlier so that a long Dutch word fits on a line, and the header because it is fixed.
+ */
+export const MAX_FONT_SCALE = { default: 2, title: 1.5, display: 1.3, header: 1.3 };

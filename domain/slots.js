@@ -1,33 +1,62 @@
-/** A monitor's matches as its detail screen shows them: one to lead with, and the rest. */
+/** The availability of a monitor's matches, and which one is displayed first. */
 import { isWatched } from './outlook.js';
 
+const hasStarted = ({ slotStart }, now) => Date.parse(slotStart) <= now;
+
 /**
- * A slot is known to be open only while its monitor runs and its location can be read.
- * @returns {'open' | 'gone' | 'unchecked'}
+ * Sets `open` to false on matches whose `slotStart` has passed since the last sync. Returns the same
+ * object when there are none, so that its card is not rerendered.
  */
-function availabilityOf({ open, slotStart, locationId }, monitor, { now, today }) {
-  if (open === false || Date.parse(slotStart) <= now) return 'gone';
-  const isChecked = isWatched(monitor, today) && !monitor.degradedLocationIds.includes(locationId);
-  return open && isChecked ? 'open' : 'unchecked';
+export function closePastMatches(monitor, now) {
+  const needsClosing = (match) => match.open && hasStarted(match, now);
+  if (!monitor.matches.some(needsClosing)) return monitor;
+  const matches = monitor.matches.map((match) =>
+    needsClosing(match) ? { ...match, open: false } : match,
+  );
+  return { ...monitor, matches };
+}
+
+/** A match is confirmed only by a recent check that could read its location. */
+export const isConfirmedOpen = (match, monitor, { today, isStale }) =>
+  match.open === true &&
+  !isStale &&
+  isWatched(monitor, today) &&
+  !monitor.degradedLocationIds.includes(match.locationId);
+
+/** A watched monitor's earliest confirmed match, or else its earliest match last seen open. */
+export function findEarliestMatch(monitor, context) {
+  if (!isWatched(monitor, context.today)) return undefined;
+  return (
+    monitor.matches.find((match) => isConfirmedOpen(match, monitor, context)) ??
+    monitor.matches.find((match) => match.open)
+  );
+}
+
+/** @returns {'open' | 'gone' | 'unchecked'} */
+function getAvailability(match, monitor, context) {
+  if (match.open === false || hasStarted(match, context.now)) return 'gone';
+  return isConfirmedOpen(match, monitor, context) ? 'open' : 'unchecked';
 }
 
 /**
- * The lead is the tapped alert's match, drawn from the alert itself if the monitor does not list
- * it, and otherwise a running monitor's earliest slot that has not gone.
+ * Splits the matches for the detail screen. `lead` is the tapped alert's match, built from `slot`
+ * when the monitor does not list it, and without an alert the earliest match.
  * @param {object} monitor
  * @param {{ matchId?: string, slot?: { location: string, slotStart: string } }} alert
- * @param {{ now: number, today: string }} clock
+ * @param {{ now: number, today: string, isStale: boolean }} context
  */
-export function slotsOf(monitor, { matchId, slot }, clock) {
-  const shown = (match) => ({
+export function splitMatches(monitor, { matchId, slot }, context) {
+  const addDisplayFields = (match) => ({
     ...match,
-    availability: availabilityOf(match, monitor, clock),
+    availability: getAvailability(match, monitor, context),
     isAlerted: match.id === matchId,
   });
-  const listed = monitor.matches.map(shown);
   const lead =
-    listed.find(({ isAlerted }) => isAlerted) ??
-    (slot && shown({ ...slot, id: matchId })) ??
-    listed.find(({ availability }) => availability !== 'gone' && isWatched(monitor, clock.today));
-  return { lead, others: listed.filter((match) => match !== lead) };
+    monitor.matches.find(({ id }) => id === matchId) ??
+    (slot && { ...slot, id: matchId }) ??
+    findEarliestMatch(monitor, context);
+  return {
+    lead: lead && addDisplayFields(lead),
+    others: monitor.matches.filter((match) => match !== lead).map(addDisplayFields),
+  };
 }

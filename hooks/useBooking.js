@@ -11,8 +11,8 @@ import useSentences from './useSentences';
 import useServices from './useServices';
 import useSheet from './useSheet';
 
-/** @param {string | undefined} likelyDay the day that was most likely booked, unless another is opened */
-export default function useBooking(monitor, likelyDay, today) {
+/** @param {string | undefined} defaultDay proposed as the booked day until a slot is opened */
+export default function useBooking(monitor, defaultDay, today) {
   const { platform } = useServices();
   const { t, say } = useSentences();
   const { openSite, openSiteInBrowser, openSubscriptions } = useOpeners();
@@ -24,13 +24,14 @@ export default function useBooking(monitor, likelyDay, today) {
 
   const [hasVisited, setHasVisited] = useState(false);
   const [chosenDay, setChosenDay] = useState();
-  const bookedDay = chosenDay ?? likelyDay;
+  const bookedDay = chosenDay ?? defaultDay;
   const isAsking = sheet.name === 'booked';
   const earlierRange = isAsking ? rangeBefore(monitor, bookedDay, today) : null;
 
-  const visitWith = (open) => async (day) => {
-    setChosenDay(day);
-    if (await open(monitor)) setHasVisited(true);
+  const createVisitHandler = (openBrowser) => async (day) => {
+    // Stored now: a booked slot disappears from the site, which changes `defaultDay`.
+    setChosenDay(day ?? defaultDay);
+    if (await openBrowser(monitor)) setHasVisited(true);
   };
 
   function stopWatching() {
@@ -51,8 +52,8 @@ export default function useBooking(monitor, likelyDay, today) {
   }
 
   return {
-    visit: visitWith(openSite),
-    visitInBrowser: visitWith(openSiteInBrowser),
+    visit: createVisitHandler(openSite),
+    visitInBrowser: createVisitHandler(openSiteInBrowser),
     hasVisited,
     notBooked: () => setHasVisited(false),
     booked() {

@@ -3,9 +3,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { slotDay } from '../domain/days';
 import { rangeIncluding } from '../domain/ranges';
-import { slotsOf } from '../domain/slots';
+import { closePastMatches, splitMatches } from '../domain/slots';
 import { isRunning } from '../domain/status';
-import { selectMonitor, selectPlanInterval } from '../redux/selectors';
+import { selectConnectionError, selectMonitor, selectPlanInterval } from '../redux/selectors';
 import { monitorDeleted } from '../redux/slices/monitorsSlice';
 import useBooking from './useBooking';
 import useChangeMonitor from './useChangeMonitor';
@@ -21,24 +21,27 @@ export default function useMonitorDetail() {
   const { monitorId, ...alert } = useRoute().params;
   const { syncer } = useServices();
   const clock = useClock();
-  const heartbeatOf = useHeartbeat(clock);
+  const getHeartbeat = useHeartbeat(clock);
   const change = useChangeMonitor();
   const sheet = useSheet();
   const refresh = useTask(syncer.sync);
   const intervalSeconds = useSelector(selectPlanInterval);
-  const monitor = useSelector((state) => selectMonitor(state, monitorId));
-  const { today } = clock;
+  const connectionError = useSelector(selectConnectionError);
+  const storedMonitor = useSelector((state) => selectMonitor(state, monitorId));
+  const { now, today } = clock;
 
-  const slots = monitor && slotsOf(monitor, alert, clock);
-  const likelyDay = slots?.lead ? slotDay(slots.lead.slotStart) : monitor?.dateTo;
-  const booking = useBooking(monitor, likelyDay, today);
+  const monitor = storedMonitor && closePastMatches(storedMonitor, now);
+  const heartbeat = monitor && getHeartbeat(monitor);
+  const slots = monitor && splitMatches(monitor, alert, { now, today, isStale: heartbeat.isStale });
+  const defaultBookedDay = slots?.lead ? slotDay(slots.lead.slotStart) : monitor?.dateTo;
+  const booking = useBooking(monitor, defaultBookedDay, today);
 
   if (!monitor) return { toMonitors: navigation.popToTop };
 
   const nearest = monitor.nearestOutsideDate;
   const widerRange = nearest && rangeIncluding(monitor, nearest, today);
 
-  function remove() {
+  function deleteMonitor() {
     navigation.popToTop();
     dispatch(monitorDeleted(monitorId));
   }
@@ -48,7 +51,8 @@ export default function useMonitorDetail() {
     isRunning: isRunning(monitor, today),
     slots,
     today,
-    heartbeat: heartbeatOf(monitor),
+    heartbeat,
+    connectionError,
     intervalSeconds,
     booking,
     refresh,
@@ -65,6 +69,10 @@ export default function useMonitorDetail() {
       onEdit: () => navigation.navigate('MonitorForm', { monitorId }),
       onDelete: () => sheet.open('delete'),
     },
-    deleteSheet: { visible: sheet.name === 'delete', onConfirm: remove, onClose: sheet.close },
+    deleteSheet: {
+      visible: sheet.name === 'delete',
+      onConfirm: deleteMonitor,
+      onClose: sheet.close,
+    },
   };
 }

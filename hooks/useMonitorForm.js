@@ -1,5 +1,5 @@
 /** What the New and Edit monitor form does. An edit opens on the last step, where the dates are. */
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { blankDraft, haveSameSettings, settingsOf, withService } from '../domain/draft';
@@ -18,11 +18,13 @@ const STEPS = ['authority', 'service', 'locations', 'when'];
 
 export default function useMonitorForm() {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { params } = useRoute();
   const { platform } = useServices();
   const { t } = useSentences();
   const { today } = useClock();
-  const whenThereIsRoom = usePlanGate();
+  const runWithinPlanLimit = usePlanGate();
   const saved = useSelector((state) => selectMonitor(state, params?.monitorId));
 
   const [initial] = useState(() => (saved ? settingsOf(saved) : blankDraft(today)));
@@ -31,11 +33,14 @@ export default function useMonitorForm() {
   const [browsedAuthority, setBrowsedAuthority] = useState(initial.authority);
   const [hasSkippedLocations, setHasSkippedLocations] = useState(false);
   const isChanged = !haveSameSettings(draft, initial);
-  const { step, goTo, leave, ...steps } = useFormSteps(saved ? 'when' : 'authority', isChanged);
+  const { step, goToStep, exitForm, ...steps } = useFormSteps(
+    saved ? 'when' : 'authority',
+    isChanged,
+  );
   const search = useServiceSearch(browsedAuthority);
   const errors = findErrors(monitorFormSchema, draft, { today, savedDateFrom: initial.dateFrom });
 
-  const advance = () => goTo(STEPS[STEPS.indexOf(step) + 1]);
+  const advance = () => goToStep(STEPS[STEPS.indexOf(step) + 1]);
 
   function next() {
     const skipsLocations = step === 'locations' && 'locationIds' in errors;
@@ -43,19 +48,22 @@ export default function useMonitorForm() {
     if (!skipsLocations) advance();
   }
 
-  function store() {
+  function saveAndExit() {
     if (!saved) dispatch(createMonitor(draft));
     else if (isChanged) dispatch(changeMonitor(saved.id, draft));
+    exitForm();
   }
 
-  function save() {
+  function saveDraft() {
+    // On a double tap, the monitor saved by the first tap would count against the Free limit.
+    if (!navigation.isFocused()) return;
     if (Object.keys(errors).length === 0) {
-      whenThereIsRoom({ active: true, ...saved, ...draft }, () => leave(store));
+      runWithinPlanLimit({ active: true, ...saved, ...draft }, saveAndExit);
     } else if ('locationIds' in errors) {
       setHasSkippedLocations(true);
-      goTo('locations');
+      goToStep('locations');
     } else {
-      // The error stands beside its field too, but that may be scrolled out of sight.
+      // The field shows its own error too, but may be outside the viewport.
       showProblem(t('form.notSaved'));
     }
   }
@@ -74,15 +82,16 @@ export default function useMonitorForm() {
     hasAnswer: isAnswered[step] ?? true,
     locationsError: step === 'locations' && hasSkippedLocations && errors.locationIds,
     next,
-    save,
+    saveDraft,
     fields: {
       draft,
       errors,
       today,
       browsedAuthority,
       search,
-      Picker: platform.Picker,
-      onGoTo: goTo,
+      // A picker is a native modal, which would cover the screen that a tapped alert opens.
+      Picker: isFocused ? platform.Picker : null,
+      onGoTo: goToStep,
       onChange: (changes) => setDraft((current) => ({ ...current, ...changes })),
       onChooseAuthority(authority) {
         if (authority !== browsedAuthority) search.type('');

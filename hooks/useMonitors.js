@@ -4,8 +4,9 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_MONITORS } from '../domain/limits';
 import { sortByUrgency } from '../domain/outlook';
+import { closePastMatches } from '../domain/slots';
 import {
-  selectConnection,
+  selectConnectionError,
   selectMonitors,
   selectPlan,
   selectStorageTrouble,
@@ -29,11 +30,16 @@ export default function useMonitors() {
   const { t } = useSentences();
   const { openSite } = useOpeners();
   const clock = useClock();
-  const whenThereIsRoom = usePlanGate();
+  const runWithinPlanLimit = usePlanGate();
   const change = useChangeMonitor();
   const monitors = useSelector(selectMonitors);
   const plan = useSelector(selectPlan);
-  const { today } = clock;
+  const { now, today } = clock;
+
+  const sortedMonitors = useMemo(() => {
+    const currentMonitors = monitors.map((monitor) => closePastMatches(monitor, now));
+    return sortByUrgency(currentMonitors, today);
+  }, [monitors, now, today]);
 
   // One stable object, so that a card is redrawn only when its own monitor changes.
   const cardActions = useMemo(
@@ -51,16 +57,17 @@ export default function useMonitors() {
 
   function addMonitor() {
     if (monitors.length >= MAX_MONITORS) showProblem(t('monitors.full', { max: MAX_MONITORS }));
-    else whenThereIsRoom({ active: true, dateTo: today }, () => navigation.navigate('MonitorForm'));
+    else
+      runWithinPlanLimit({ active: true, dateTo: today }, () => navigation.navigate('MonitorForm'));
   }
 
   return {
-    monitors: useMemo(() => sortByUrgency(monitors, today), [monitors, today]),
-    heartbeatOf: useHeartbeat(clock),
+    monitors: sortedMonitors,
+    getHeartbeat: useHeartbeat(clock),
     today,
     plan,
     banners: {
-      connection: useSelector(selectConnection),
+      connectionError: useSelector(selectConnectionError),
       notifications: useNotificationAccess(),
       storageTrouble: useSelector(selectStorageTrouble),
       onDismissStorageTrouble: () => dispatch(storageTroubleChanged(null)),

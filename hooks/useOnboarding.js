@@ -1,5 +1,5 @@
 /** What Onboarding does: three panels, then the system's prompt for notifications. */
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { createInstall } from '../redux/thunks';
 import useNotificationAccess from './useNotificationAccess';
@@ -10,22 +10,28 @@ const PANELS = ['watches', 'neverBooks', 'independent'];
 
 export default function useOnboarding() {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { panelIndex = 0 } = useRoute().params ?? {};
   const { push } = useServices();
   const notifications = useNotificationAccess();
-  const [index, setIndex] = useState(0);
-  const isLast = index === PANELS.length - 1;
+  const isLast = panelIndex === PANELS.length - 1;
 
-  const finish = useTask(async () => {
+  const finishTask = useTask(async () => {
     await notifications.ask();
     dispatch(createInstall());
   });
 
+  // Each panel is a route, so that Android's back button and iOS's swipe return to the previous one.
+  function showNextPanel() {
+    if (navigation.isFocused()) navigation.push('Onboarding', { panelIndex: panelIndex + 1 });
+  }
+
   return {
-    panel: PANELS[index],
-    progress: { step: index + 1, total: PANELS.length },
+    panel: PANELS[panelIndex],
+    progress: { step: panelIndex + 1, total: PANELS.length },
     promptsNext: isLast && Boolean(push),
-    isFinishing: finish.isBusy,
-    next: isLast ? finish.run : () => setIndex(index + 1),
-    back: index > 0 ? () => setIndex(index - 1) : undefined,
+    isFinishing: finishTask.isBusy,
+    onNext: isLast ? finishTask.run : showNextPanel,
+    onBack: panelIndex > 0 ? navigation.goBack : undefined,
   };
 }

@@ -2,11 +2,12 @@
 import { StackActions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
-import { useSelector } from 'react-redux';
+import { Keyboard } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
 import { readLink, readPayload } from '../domain/payloads';
 import useSentences from '../hooks/useSentences';
 import useServices from '../hooks/useServices';
-import { selectIsOnboarded } from '../redux/selectors';
+import { selectIsOnboarded, selectMonitor } from '../redux/selectors';
 import { listen } from '../services/guards';
 import { hideToast, showProblem, showToast } from '../services/toast';
 
@@ -18,54 +19,58 @@ function actionFor({ kind, monitorId, matchId, slot }, currentScreen) {
   return show(screen, { monitorId, matchId, slot });
 }
 
-function toastFor({ kind, slot }, { t, say }) {
+function buildToast({ kind, slot }, monitor, { t, say }) {
   if (kind !== 'slot') {
     return { title: t(`alerts.${kind}.title`), message: t(`alerts.${kind}.message`) };
   }
   return {
     tone: 'lime',
-    title: t('push.slot.title', { service: slot.service, count: 1 }),
+    title: t('push.slot.title', { service: slot.service, count: monitor?.persons ?? 1 }),
     message: `${slot.location}, ${say.slot(slot.slotStart)}`,
   };
 }
 
 export default function useAlertRouting(navigation, isReady) {
   const { push, syncer } = useServices();
+  const store = useStore();
   const wording = useSentences();
   const isOnboarded = useSelector(selectIsOnboarded);
 
-  const open = useEffectEvent((alert) => {
+  const getToast = useEffectEvent((alert) =>
+    buildToast(alert, selectMonitor(store.getState(), alert.monitorId), wording),
+  );
+
+  const openAlert = useEffectEvent((alert) => {
     hideToast();
+    Keyboard.dismiss();
     syncer.sync();
-    if (alert.kind === 'broken') showToast(toastFor(alert, wording));
+    if (alert.kind === 'broken') showToast(getToast(alert));
     else if (!isOnboarded) showProblem(wording.t('detail.missing.title'));
     else navigation.dispatch(actionFor(alert, navigation.getCurrentRoute().name));
   });
 
-  const describe = useEffectEvent((alert) => toastFor(alert, wording));
-
-  // The tap or link that launched the app waits at its source until there is somewhere to go.
+  // Subscribing delivers the tap or link that launched the app, so the navigator must be ready.
   useEffect(() => {
     if (!isReady) return undefined;
 
-    function follow(url) {
+    function openLink(url) {
       const link = url && readLink(Linking.parse(url));
-      if (link) open(link);
+      if (link) openAlert(link);
       Linking.clearInitialURL();
     }
 
-    function announce(alert) {
+    function showAlertToast(alert) {
       syncer.sync();
-      showToast({ ...describe(alert), icon: 'notifications', onPress: () => open(alert) });
+      showToast({ ...getToast(alert), icon: 'notifications', onPress: () => openAlert(alert) });
     }
 
-    follow(Linking.getLinkingURL());
-    const links = Linking.addEventListener('url', ({ url }) => follow(url));
-    const stops = [
+    openLink(Linking.getLinkingURL());
+    const links = Linking.addEventListener('url', ({ url }) => openLink(url));
+    const unsubscribers = [
       () => links.remove(),
-      listen(() => push?.onTap((payload) => open(readPayload(payload)))),
-      listen(() => push?.onReceive((payload) => announce(readPayload(payload)))),
+      listen(() => push?.onTap((payload) => openAlert(readPayload(payload)))),
+      listen(() => push?.onReceive((payload) => showAlertToast(readPayload(payload)))),
     ];
-    return () => stops.forEach((stop) => stop?.());
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
   }, [isReady, push, syncer]);
 }

@@ -13,6 +13,16 @@ export const selectLocale = (state, phoneLocales) =>
   selectLanguage(state) ?? localeFor(phoneLocales[0].languageTag);
 
 export const selectConnection = (state) => state.session.connection;
+
+const CONNECTION_ERRORS = {
+  unreachable: 'offline',
+  temporary: 'serverTrouble',
+  refused: 'serverTrouble',
+};
+
+/** @returns {'offline' | 'serverTrouble' | undefined} */
+export const selectConnectionError = (state) => CONNECTION_ERRORS[selectConnection(state)];
+
 export const selectNotifications = (state) => state.session.notifications;
 export const selectStorageTrouble = (state) => state.session.storageTrouble;
 export const selectEntitlement = (state) => state.session.entitlement;

@@ -6,6 +6,7 @@ import Header from '../components/common/Header';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
 import Section from '../components/common/Section';
+import ConnectionBanner from '../components/monitor/ConnectionBanner';
 import BookedPrompt from '../components/MonitorDetail/BookedPrompt';
 import BookedSheet from '../components/MonitorDetail/BookedSheet';
 import LeadSlot from '../components/MonitorDetail/LeadSlot';
@@ -36,6 +37,7 @@ export default function MonitorDetail() {
     >
       <ScrollBody refresh={detail.refresh}>
         {slots.lead && <LeadSlot slot={slots.lead} {...site} />}
+        {detail.connectionError && <ConnectionBanner error={detail.connectionError} />}
         <StatusCard
           monitor={monitor}
           today={today}

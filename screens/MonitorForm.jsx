@@ -29,12 +29,12 @@ export default function MonitorForm() {
   const isLast = form.step === 'when';
   const title = t(form.isEditing ? 'form.editTitle' : 'monitors.add');
   const onward = isLast
-    ? { label: t('form.save'), onPress: form.save }
+    ? { label: t('form.save'), onPress: form.saveDraft }
     : { label: t('form.next'), onPress: form.next };
 
   return (
     <Screen
-      header={<Header title={title} onBack={form.back} onClose={form.close} />}
+      header={<Header title={title} onBack={form.onBack} onClose={form.onClose} />}
       footer={
         form.hasAnswer && (
           <>

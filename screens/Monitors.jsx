@@ -32,7 +32,7 @@ export default function Monitors() {
       <MonitorList
         monitors={home.monitors}
         today={home.today}
-        heartbeatOf={home.heartbeatOf}
+        getHeartbeat={home.getHeartbeat}
         actions={home.cardActions}
         refresh={home.refresh}
         top={<MonitorsBanners {...home.banners} />}

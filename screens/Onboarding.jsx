@@ -10,12 +10,12 @@ import useSentences from '../hooks/useSentences';
 
 export default function Onboarding() {
   const { t } = useSentences();
-  const { panel, progress, promptsNext, isFinishing, next, back } = useOnboarding();
+  const { panel, progress, promptsNext, isFinishing, onNext, onBack } = useOnboarding();
 
   return (
     <Screen
-      header={<Header title={t('common.appName')} onBack={back} />}
-      footer={<Button label={t('onboarding.continue')} busy={isFinishing} onPress={next} />}
+      header={<Header title={t('common.appName')} onBack={onBack} />}
+      footer={<Button label={t('onboarding.continue')} busy={isFinishing} onPress={onNext} />}
     >
       <ScrollBody>
         <Progress {...progress} />

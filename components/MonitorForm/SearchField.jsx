@@ -1,7 +1,7 @@
 /** A search box, with a button that clears it. */
 import { StyleSheet, TextInput, View } from 'react-native';
 import { CORNER, SPACE, TARGET } from '../../constants/layout';
-import { TYPE } from '../../constants/type';
+import { MAX_FONT_SCALE, TYPE } from '../../constants/type';
 import useSentences from '../../hooks/useSentences';
 import useTheme from '../../hooks/useTheme';
 import Icon from '../common/Icon';
@@ -20,6 +20,7 @@ export default function SearchField({ value, onChange }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         value={value}
         onChangeText={onChange}
         style={[styles.input, surface.plain, ink.plain]}

@@ -1,11 +1,9 @@
 /** One monitor at a glance: what is watched, whether the watch is alive, and what can be booked. */
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CORNER, SPACE } from '../../constants/layout';
-import { MAX_MATCHES } from '../../domain/limits';
-import { notesOf, standingOf } from '../../domain/outlook';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { getDisplayStatus, notesOf } from '../../domain/outlook';
 import useSentences from '../../hooks/useSentences';
-import useTheme from '../../hooks/useTheme';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Lines from '../common/Lines';
@@ -15,28 +13,12 @@ import Heartbeat from '../monitor/Heartbeat';
 import MonitorFacts from '../monitor/MonitorFacts';
 import MonitorNotes from '../monitor/MonitorNotes';
 import StandingLine from '../monitor/StandingLine';
+import EarliestSlot from './EarliestSlot';
 
-function EarliestSlot({ matches }) {
-  const { t, say } = useSentences();
-  const { surface } = useTheme();
-  const [earliest, ...later] = matches.filter(({ open }) => open);
-  const more = later.length + 1 < MAX_MATCHES ? 'monitors.slotsAt' : 'monitors.manySlotsAt';
-  return (
-    <View style={[styles.slot, surface.lime]}>
-      <Text variant="heading" tone="lime">
-        {say.slot(earliest.slotStart)}
-      </Text>
-      <Text variant="small" tone="lime">
-        {t(more, { location: say.location(earliest.locationId), count: later.length })}
-      </Text>
-    </View>
-  );
-}
-
-function MonitorCard({ monitor, today, checkedMinutesAgo, isDelayed, actions }) {
+function MonitorCard({ monitor, today, checkedMinutesAgo, isStale, isDelayed, actions }) {
   const { t, say } = useSentences();
   const notes = notesOf(monitor, today);
-  const isBlind = notes.includes('hiddenDates') || notes.includes('hiddenTimes');
+  const hasHiddenSlots = notes.includes('hiddenDates') || notes.includes('hiddenTimes');
 
   return (
     <Card list>
@@ -46,7 +28,9 @@ function MonitorCard({ monitor, today, checkedMinutesAgo, isDelayed, actions }) 
           <StandingLine monitor={monitor} today={today} />
           <Text variant="heading">{say.service(monitor.serviceId)}</Text>
         </Lines>
-        {standingOf(monitor, today) === 'found' && <EarliestSlot matches={monitor.matches} />}
+        {getDisplayStatus(monitor, today) === 'found' && (
+          <EarliestSlot monitor={monitor} today={today} isStale={isStale} />
+        )}
         <MonitorFacts monitor={monitor} />
         <MonitorNotes monitor={monitor} today={today} />
         <Heartbeat
@@ -64,7 +48,7 @@ function MonitorCard({ monitor, today, checkedMinutesAgo, isDelayed, actions }) 
           onPress={() => actions.retry(monitor)}
         />
       )}
-      {isBlind && (
+      {hasHiddenSlots && (
         <Button
           bare
           icon="open-outline"
@@ -80,5 +64,4 @@ export default memo(MonitorCard);
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.md, padding: SPACE.lg },
-  slot: { gap: SPACE.xxs, padding: SPACE.md, borderRadius: CORNER.md },
 });

@@ -9,7 +9,7 @@ const Gap = () => <View style={styles.gap} />;
 export default function MonitorList({
   monitors,
   today,
-  heartbeatOf,
+  getHeartbeat,
   actions,
   refresh,
   top,
@@ -19,7 +19,7 @@ export default function MonitorList({
     <FlatList
       data={monitors}
       renderItem={({ item }) => (
-        <MonitorCard monitor={item} today={today} actions={actions} {...heartbeatOf(item)} />
+        <MonitorCard monitor={item} today={today} actions={actions} {...getHeartbeat(item)} />
       )}
       initialNumToRender={6}
       windowSize={7}

@@ -3,15 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import useSentences from '../../hooks/useSentences';
 import Banner from '../common/Banner';
-
-const CONNECTION_TOPICS = {
-  unreachable: 'monitors.offline',
-  temporary: 'monitors.serverTrouble',
-  refused: 'monitors.serverTrouble',
-};
+import ConnectionBanner from '../monitor/ConnectionBanner';
 
 export default function MonitorsBanners({
-  connection,
+  connectionError,
   notifications,
   storageTrouble,
   onDismissStorageTrouble,
@@ -20,11 +15,6 @@ export default function MonitorsBanners({
   const turnOn = { label: t('notifications.openSettings'), onPress: notifications.turnOn };
 
   const banners = [
-    connection in CONNECTION_TOPICS && {
-      topic: CONNECTION_TOPICS[connection],
-      tone: 'tinted',
-      icon: 'cloud-offline-outline',
-    },
     notifications.isSilent && {
       topic: `notifications.${notifications.status}`,
       tone: 'warning',
@@ -38,11 +28,18 @@ export default function MonitorsBanners({
       actions: [{ label: t('common.close'), onPress: onDismissStorageTrouble }],
     },
   ].filter(Boolean);
+  const hasBanners = Boolean(connectionError) || banners.length > 0;
 
   return (
-    <View aria-live="polite" style={banners.length > 0 && styles.banners}>
-      {banners.map(({ topic, ...look }) => (
-        <Banner key={topic} title={t(`${topic}.title`)} message={t(`${topic}.message`)} {...look} />
+    <View aria-live="polite" style={hasBanners && styles.banners}>
+      {connectionError && <ConnectionBanner error={connectionError} />}
+      {banners.map(({ topic, ...props }) => (
+        <Banner
+          key={topic}
+          title={t(`${topic}.title`)}
+          message={t(`${topic}.message`)}
+          {...props}
+        />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-/** A date or a time, which opens the platform's `Picker` when it is tapped. */
+/** A date or a time, which opens the platform's `Picker` when tapped. A null `Picker` hides it. */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/layout';
@@ -39,7 +39,7 @@ export default function PickerField({ Picker, mode, label, value, min, error, on
         </Touchable>
         <FieldError error={error} />
       </View>
-      {isOpen && (
+      {isOpen && Picker && (
         <Picker
           mode={mode}
           label={label}

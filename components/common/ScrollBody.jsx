@@ -6,6 +6,7 @@ import PullToRefresh from './PullToRefresh';
 export default function ScrollBody({ refresh, children }) {
   return (
     <ScrollView
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={refresh && <PullToRefresh task={refresh} />}
       contentContainerStyle={styles.content}

@@ -14,22 +14,24 @@ const LOOKS = {
   otherTimes: { icon: 'time-outline' },
 };
 
-function wordsFor(note, monitor, today, { t, say }) {
-  const title = (values) => t(`monitor.notes.${note}`, values);
+function getNoteText(note, monitor, today, { t, say }) {
+  const getTitle = (values) => t(`monitor.notes.${note}`, values);
   switch (note) {
     case 'refused':
       return { title: t('refusal.title'), message: say.refusal(monitor.refusal) };
+    case 'unsynced':
+      return { title: getTitle(), message: t('monitor.oldSettingsApply') };
     case 'degraded':
-      return { title: title(), message: say.locationList(monitor.degradedLocationIds) };
+      return { title: getTitle(), message: say.locationList(monitor.degradedLocationIds) };
     case 'hiddenDates':
     case 'hiddenTimes':
-      return { title: title(), message: t('monitor.earliestOnly') };
+      return { title: getTitle(), message: t('monitor.earliestOnly') };
     case 'nearest':
-      return { title: title({ day: say.day(monitor.nearestOutsideDate, today) }) };
+      return { title: getTitle({ day: say.day(monitor.nearestOutsideDate, today) }) };
     case 'otherTimes':
-      return { title: title({ count: monitor.otherSlotCount }) };
+      return { title: getTitle({ count: monitor.otherSlotCount }) };
     default:
-      return { title: title() };
+      return { title: getTitle() };
   }
 }
 
@@ -40,7 +42,7 @@ export default function MonitorNotes({ monitor, today, actionsFor }) {
     <Banner
       key={note}
       {...LOOKS[note]}
-      {...wordsFor(note, monitor, today, wording)}
+      {...getNoteText(note, monitor, today, wording)}
       actions={actionsFor?.(note)}
     />
   ));

@@ -1,5 +1,5 @@
 /** Whose site a monitor watches, and its status badge. */
-import { standingOf } from '../../domain/outlook';
+import { getDisplayStatus } from '../../domain/outlook';
 import useSentences from '../../hooks/useSentences';
 import Badge from '../common/Badge';
 import Captioned from '../common/Captioned';
@@ -14,7 +14,7 @@ const LOOKS = {
 
 export default function StandingLine({ monitor, today }) {
   const { t } = useSentences();
-  const standing = standingOf(monitor, today);
+  const standing = getDisplayStatus(monitor, today);
   return (
     <Captioned caption={t(`authorities.${monitor.authority}.name`)}>
       <Badge {...LOOKS[standing]} label={t(`monitor.standing.${standing}`)} />

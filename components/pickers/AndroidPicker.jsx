@@ -5,8 +5,8 @@ import { fromNativeValue, toNativeProps } from './pickerValues';
 
 /** @param {import('../../services/platform').PickerProps} props */
 export default function AndroidPicker({ mode, value, min, max, onPick, onCancel }) {
-  const pick = useEffectEvent((date) => onPick(fromNativeValue(mode, date)));
-  const cancel = useEffectEvent(() => onCancel());
+  const pickDate = useEffectEvent((date) => onPick(fromNativeValue(mode, date)));
+  const cancelPicker = useEffectEvent(() => onCancel());
 
   // The library's component opens again on each new callback, which would undo a half-made choice.
   useEffect(() => {
@@ -14,8 +14,9 @@ export default function AndroidPicker({ mode, value, min, max, onPick, onCancel 
       ...toNativeProps({ mode, value, min, max }),
       display: mode === 'date' ? 'default' : 'spinner',
       is24Hour: true,
-      onValueChange: (event, date) => pick(date),
-      onDismiss: () => cancel(),
+      onValueChange: (event, date) => pickDate(date),
+      onDismiss: () => cancelPicker(),
+      onError: () => cancelPicker(),
     });
     return () => {
       DateTimePickerAndroid.dismiss(mode);

@@ -2,24 +2,29 @@
  * A monitor as the phone keeps it, and how the server's copy is folded into it. The phone owns the
  * settings; the server owns the results and a pause by lapse.
  */
-import { settingsOf } from '../../domain/draft';
+import { haveSameSettings, settingsOf } from '../../domain/draft';
 
-/** What is known of a monitor that the server does not have. */
+/** The initial values of the results that are valid for one set of settings only. */
+export const EMPTY_RESULTS = {
+  nearestOutsideDate: null,
+  otherSlotCount: 0,
+  degradedLocationIds: [],
+  matches: [],
+};
+
+/** The sync state and results of a monitor that the server does not have. */
 export const UNREGISTERED = {
-  /** Whether the server has these very settings. */
+  /** Whether the server has the current settings. */
   serverRegistered: false,
-  /** Whether the server last said that it is checking this monitor. */
-  runsOnServer: false,
-  /** The server's error code, if it refused these settings. */
+  /** The `dateTo` of the server's copy while that copy is running; otherwise null. */
+  watchedUntil: null,
+  /** The server's error code, if it refused the current settings. */
   refusal: null,
   /** The server's time, in ms, since which a first check is due. */
   awaitsCheckSince: null,
   pausedReason: null,
   lastCheckedAt: null,
-  nearestOutsideDate: null,
-  otherSlotCount: 0,
-  degradedLocationIds: [],
-  matches: [],
+  ...EMPTY_RESULTS,
 };
 
 /** Leaves equal values untouched, so that the monitor keeps its identity and its card is not redrawn. */
@@ -41,27 +46,40 @@ export function takeSettings(monitor, copy) {
   });
 }
 
-/** `restarts` says that the server has just promised a running monitor a fresh check. */
-export function takeResults(monitor, copy, { now, restarts }) {
-  const { status, lastCheckedAt, nearestOutsideDate, otherSlotCount, degradedLocationIds } = copy;
-  const runsOnServer = status === 'searching' || status === 'found';
+export const getWatchedUntil = ({ status, dateTo }) =>
+  status === 'searching' || status === 'found' ? dateTo : null;
 
-  if (runsOnServer && (restarts || !monitor.runsOnServer)) monitor.awaitsCheckSince = now;
-  else if (!runsOnServer || lastCheckedAt !== monitor.lastCheckedAt)
+const pickResults = ({ nearestOutsideDate, otherSlotCount, degradedLocationIds, matches }) => ({
+  nearestOutsideDate,
+  otherSlotCount,
+  degradedLocationIds,
+  // Only the displayed fields: Android cannot read a stored value larger than 2 MB.
+  matches: matches.map(({ id, locationId, slotStart, open }) => ({
+    id,
+    locationId,
+    slotStart,
+    open,
+  })),
+});
+
+/**
+ * Copies the results from the server's `copy` to `monitor`, unless they are for other settings.
+ * @param {object} monitor
+ * @param {object} copy
+ * @param {{ now: number, expectsFirstCheck: boolean }} options `expectsFirstCheck` is true after a
+ *   save or an upgrade, when the server schedules an immediate check
+ */
+export function applyResults(monitor, copy, { now, expectsFirstCheck }) {
+  const { lastCheckedAt } = copy;
+  const watchedUntil = getWatchedUntil(copy);
+  const isRunningOnServer = watchedUntil !== null;
+
+  if (isRunningOnServer && (expectsFirstCheck || monitor.watchedUntil === null)) {
+    monitor.awaitsCheckSince = now;
+  } else if (!isRunningOnServer || lastCheckedAt !== monitor.lastCheckedAt) {
     monitor.awaitsCheckSince = null;
+  }
 
-  assignChanged(monitor, {
-    runsOnServer,
-    lastCheckedAt,
-    nearestOutsideDate,
-    otherSlotCount,
-    degradedLocationIds,
-    // Only what is shown: Android cannot read back a stored value of more than 2 MB.
-    matches: copy.matches.map(({ id, locationId, slotStart, open }) => ({
-      id,
-      locationId,
-      slotStart,
-      open,
-    })),
-  });
+  const results = haveSameSettings(monitor, copy) ? pickResults(copy) : EMPTY_RESULTS;
+  assignChanged(monitor, { watchedUntil, lastCheckedAt, ...results });
 }

@@ -1,27 +1,35 @@
 /** The monitors, and the deletions that the server has yet to hear of. */
 import { createSlice } from '@reduxjs/toolkit';
+import { haveSameSettings } from '../../domain/draft';
 import { monitorSchema } from '../../domain/schemas';
 import { allDataDeleted, answerReceived, entitlementReported, installCreated } from '../actions';
-import { UNREGISTERED, takeResults, takeSettings } from './monitorRecord';
+import {
+  EMPTY_RESULTS,
+  UNREGISTERED,
+  applyResults,
+  getWatchedUntil,
+  takeSettings,
+} from './monitorRecord';
 
 const initialState = { byId: {}, deletedIds: [] };
 
-/** A monitor that only the server has would alert unseen, so the phone takes it back. */
-function adopt(state, copy) {
+/** Imports a monitor that only the server has, which would otherwise alert without being listed. */
+function importMonitor(state, copy) {
   if (state.deletedIds.includes(copy.id) || !monitorSchema.isValidSync(copy)) return;
-  state.byId[copy.id] = { id: copy.id, ...UNREGISTERED };
+  state.byId[copy.id] = { id: copy.id, ...UNREGISTERED, watchedUntil: getWatchedUntil(copy) };
   takeSettings(state.byId[copy.id], copy);
 }
 
-function reconcile(monitor, copy, moment) {
+/** Merges the server's `copy` into `monitor`. `copy` is undefined when the server has none. */
+function reconcileMonitor(monitor, copy, resultOptions) {
   if (!copy) {
-    if (monitor.serverRegistered || monitor.runsOnServer) Object.assign(monitor, UNREGISTERED);
+    if (monitor.serverRegistered || monitor.watchedUntil) Object.assign(monitor, UNREGISTERED);
     return;
   }
   // An older copy comes from a server that was restored from a backup.
   if (Date.parse(copy.updatedAt) < Date.parse(monitor.updatedAt)) monitor.serverRegistered = false;
   if (monitor.serverRegistered) takeSettings(monitor, copy);
-  takeResults(monitor, copy, moment);
+  applyResults(monitor, copy, resultOptions);
 }
 
 function dropDeletion(state, { payload }) {
@@ -35,6 +43,8 @@ const monitorsSlice = createSlice({
     monitorSaved(state, { payload: changes }) {
       state.byId[changes.id] ??= { ...UNREGISTERED };
       const monitor = state.byId[changes.id];
+      const keepsSettings = haveSameSettings(monitor, { ...monitor, ...changes });
+      if (!keepsSettings) Object.assign(monitor, EMPTY_RESULTS);
       Object.assign(monitor, changes, { serverRegistered: false, refusal: null });
       if (monitor.active) monitor.pausedReason = null;
     },
@@ -50,7 +60,7 @@ const monitorsSlice = createSlice({
       const monitor = state.byId[copy.id];
       if (!monitor) return;
       if (monitor.updatedAt === sentAt) takeSettings(monitor, copy);
-      takeResults(monitor, copy, { now, restarts: true });
+      applyResults(monitor, copy, { now, expectsFirstCheck: true });
     },
     saveRefused(state, { payload: { id, sentAt, code } }) {
       if (state.byId[id]?.updatedAt === sentAt) state.byId[id].refusal = code;
@@ -60,10 +70,10 @@ const monitorsSlice = createSlice({
     builder
       .addCase(answerReceived, (state, { payload: { monitors, serverTime, isFaster } }) => {
         const copies = new Map(monitors.map((copy) => [copy.id, copy]));
-        const moment = { now: Date.parse(serverTime), restarts: isFaster };
-        monitors.filter(({ id }) => !state.byId[id]).forEach((copy) => adopt(state, copy));
+        const resultOptions = { now: Date.parse(serverTime), expectsFirstCheck: isFaster };
+        monitors.filter(({ id }) => !state.byId[id]).forEach((copy) => importMonitor(state, copy));
         for (const monitor of Object.values(state.byId)) {
-          reconcile(monitor, copies.get(monitor.id), moment);
+          reconcileMonitor(monitor, copies.get(monitor.id), resultOptions);
         }
       })
       .addCase(entitlementReported, (state, { payload: { plan } }) => {

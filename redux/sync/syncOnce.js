@@ -78,13 +78,24 @@ const syncInstall =
     dispatch(answerReceived({ ...answer, receivedAt: Date.now(), entitlement, isFaster }));
   };
 
+/** After a 4xx, `retiredId` stays queued and does not block the sync of the current install. */
+const eraseInstall =
+  (retiredId) =>
+  async (dispatch, getState, { apiFor }) => {
+    try {
+      await apiFor(retiredId).deleteDevice();
+      dispatch(installErased(retiredId));
+    } catch (failure) {
+      if (failure.kind !== 'refused') throw failure;
+    }
+  };
+
 /** Rejects with the `ApiFailure` that stopped it. Whatever was not sent stays queued. */
 export const syncOnce =
   () =>
   async (dispatch, getState, { apiFor }) => {
     for (const retiredId of selectRetiredInstallIds(getState())) {
-      await apiFor(retiredId).deleteDevice();
-      dispatch(installErased(retiredId));
+      await dispatch(eraseInstall(retiredId));
     }
     const installId = selectInstallId(getState());
     if (installId !== null) await dispatch(syncInstall(installId));

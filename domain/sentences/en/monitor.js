@@ -31,5 +31,6 @@ export default {
     nearest: 'Nearest outside range: %{day}',
     otherTimes: { one: '1 slot at another time', other: '%{count} slots at other times' },
   },
+  oldSettingsApply: 'Plekje still uses your old settings.',
   earliestOnly: 'Rotterdam shows only its earliest time. Look on the site for later ones.',
 };

@@ -13,7 +13,7 @@ export default {
   manySlotsAt: '%{location}, and at least %{count} more slots',
   offline: {
     title: 'Offline — showing last known status',
-    message: 'Your changes are sent when the connection is back.',
+    message: 'Changes are sent once Plekje is open and online.',
   },
   serverTrouble: {
     title: 'Plekje’s server has a problem',

@@ -34,5 +34,6 @@ export default {
       other: '%{count} plekjes op andere momenten',
     },
   },
+  oldSettingsApply: 'Plekje gebruikt nog je oude instellingen.',
   earliestOnly: 'Rotterdam toont alleen de eerste vrije tijd. Kijk op de site voor latere tijden.',
 };

@@ -14,7 +14,7 @@ export default {
   manySlotsAt: '%{location}, en nog minstens %{count} plekjes',
   offline: {
     title: 'Offline — je ziet de laatst bekende status',
-    message: 'Je wijzigingen worden verstuurd zodra er weer verbinding is.',
+    message: 'Wijzigingen worden verstuurd zodra Plekje open en online is.',
   },
   serverTrouble: {
     title: 'De server van Plekje heeft een storing',
