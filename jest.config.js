@@ -11,17 +11,20 @@ const UNCOMPILED = [
   'immer',
 ];
 
+const createAppProject = (platform, directory) => ({
+  displayName: 'app',
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/__tests__/app/${directory}/*.test.{js,jsx}`],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/app/support/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+});
+
 // The projects run as two commands: the server's native ES modules need a flag that breaks jest-expo.
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'app',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/__tests__/app/**/*.test.{js,jsx}'],
-      setupFilesAfterEnv: ['<rootDir>/__tests__/app/support/setup.js'],
-      transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
-    },
+    createAppProject('ios', '**'),
+    createAppProject('android', 'phone'),
     {
       displayName: 'server',
       testEnvironment: 'node',
