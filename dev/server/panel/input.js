@@ -29,9 +29,9 @@ export function readSlot({ day, time, persons = 1, ...rest } = {}) {
   return { ...place, day, time, persons };
 }
 
-export function readFutureSlot(body) {
+export function readFutureSlot(body, now) {
   const slot = readSlot(body);
-  demand(momentKey(slot) > momentKey(dutchTime(Date.now())), 'Choose a time in the future.');
+  demand(momentKey(slot) > momentKey(dutchTime(now)), 'Choose a time in the future.');
   return slot;
 }
 

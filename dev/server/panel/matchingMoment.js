@@ -35,21 +35,24 @@ function daysOf({ dateFrom, dateTo, weekdays }) {
 export const momentKey = ({ day, time }) => `${day}T${time}`;
 
 /**
- * A day and time in the future that a monitor would match.
- * @param {object} monitor as the API lists it
- * @param {object} wishes
- * @param {(key: string) => boolean} wishes.accepts
- * @param {boolean} [wishes.latest] search from the end of the range
+ * Finds a day and time after `options.now` that `monitor` matches.
+ * @param {object} monitor as returned by the API
+ * @param {object} options
+ * @param {number} options.now the server's time
+ * @param {(key: string) => boolean} options.accepts filters candidates by their `momentKey`
+ * @param {boolean} [options.latest] search from the end of the range
  * @returns {{ day: string, time: string } | undefined}
  */
-export function findMatchingMoment(monitor, { accepts, latest = false }) {
-  const soon = dutchTime(Date.now() + LEAD_MS);
-  const inOrder = (list) => (latest ? list.toReversed() : list);
-  const isUsable = (key) => key > momentKey(soon) && accepts(key);
+export function findMatchingMoment(monitor, { now, accepts, latest = false }) {
+  const lowerBound = dutchTime(now + LEAD_MS);
+  const applySearchOrder = (list) => (latest ? list.toReversed() : list);
+  const isUsable = (key) => key > momentKey(lowerBound) && accepts(key);
 
   for (const tier of TIERS) {
-    const times = inOrder(tier.times.filter((time) => isInWindow(monitor, time)));
-    for (const day of inOrder(daysOf(monitor).filter((day) => tier.isOpen(day, soon.day)))) {
+    const times = applySearchOrder(tier.times.filter((time) => isInWindow(monitor, time)));
+    for (const day of applySearchOrder(
+      daysOf(monitor).filter((day) => tier.isOpen(day, lowerBound.day)),
+    )) {
       const time = times.find((time) => isUsable(momentKey({ day, time })));
       if (time) return { day, time };
     }

@@ -5,6 +5,7 @@ import { checkNow } from '../checkNow.js';
 import { publishMatchingSlot } from './matchingSlot.js';
 import { readFault, readFutureSlot, readPlace, readSlot } from './input.js';
 import { SITE_NAMES, nameOfFault, panelOptions, standInUrl } from './options.js';
+import { getServerTime } from './serverTime.js';
 import { DevRefusal } from '../refusal.js';
 
 const NO_MONITOR = 'No monitor is running. Create or resume one in the app first.';
@@ -59,7 +60,7 @@ export function panelRoutes({ server, sites, installs }) {
   });
 
   routes.post('/slots', async ({ body }, response) => {
-    const slot = readFutureSlot(body);
+    const slot = readFutureSlot(body, await getServerTime(server.pool));
     sites.publish(slot);
     response.json(await checkPublished(slot));
   });
