@@ -1,7 +1,7 @@
 import { isUuid } from '../../domain/schemas.js';
 import { isFromThisComputer } from './guards.js';
 
-const COOKIE = 'plekje-dev-install';
+export const INSTALL_ID_COOKIE = 'plekje-dev-install';
 
 /**
  * Lets the panel act for "my phone" without reaching into the app. The installId is noted from the
@@ -11,7 +11,7 @@ export function trackInstalls(apiUrl) {
   const realPhones = new Set();
 
   const inBrowser = (request) =>
-    request.get('Cookie')?.match(`${COOKIE}=([\\w-]+)`)?.slice(1) ?? [];
+    request.get('Cookie')?.match(`${INSTALL_ID_COOKIE}=([\\w-]+)`)?.slice(1) ?? [];
 
   const call = (method, path, installId) =>
     fetch(apiUrl + path, { method, headers: { Authorization: `Bearer ${installId}` } });
@@ -29,7 +29,11 @@ export function trackInstalls(apiUrl) {
       const installId = request.get('Authorization')?.replace('Bearer ', '');
       if (!isUuid(installId)) return next();
       if (!isFromThisComputer(request)) realPhones.add(installId);
-      response.cookie(COOKIE, installId, { path: '/dev', httpOnly: true, sameSite: 'strict' });
+      response.cookie(INSTALL_ID_COOKIE, installId, {
+        path: '/dev',
+        httpOnly: true,
+        sameSite: 'strict',
+      });
       return next();
     },
 

@@ -10,6 +10,7 @@ import { LOOPBACK } from '../../../dev/server/ports.js';
 import { startStack } from '../../../dev/server/stack.js';
 import { createLog } from '../../../server/log.js';
 import { findChromium } from '../../../server/sources/access/chromium.js';
+import { TODAY, getMidday } from './dates.js';
 import { panelOf } from './panel.js';
 import { serveWebBuild } from './webBuild.js';
 
@@ -50,7 +51,7 @@ export const test = base.extend({
     await database.drop();
   },
 
-  /** Everything behind the page. The sites' calendars start empty. */
+  /** The server and the stand-ins. The calendars start empty, and the clock at midday on `TODAY`. */
   async stack({ databaseUrl, serverEnv }, provide) {
     const logLines = [];
     const stack = await startStack({
@@ -59,6 +60,7 @@ export const test = base.extend({
       app: serveWebBuild(),
       log: createLog({ write: (line) => logLines.push(JSON.parse(line)) }),
     });
+    await setClock(stack.server.pool, getMidday(TODAY));
     await provide({
       ...stack,
       logLines,

@@ -3,8 +3,11 @@
  * `locale` is the language that the app displays.
  */
 import { expect } from '@playwright/test';
-import { findService } from '../../../domain/catalogue.js';
+import { findLocation, findService } from '../../../domain/catalogue.js';
+import { FIRST_CHECK_MS } from '../../../domain/outlook.js';
 import { createWording } from '../../../domain/wording.js';
+import { formatFullDay } from './dates.js';
+import { BIOMETRICS_MONITOR } from './testData.js';
 
 const ONBOARDING_PANELS = ['watches', 'neverBooks', 'independent'];
 const PICKER_FIELDS = ['dateFrom', 'dateTo', 'timeFrom', 'timeTo'];
@@ -67,9 +70,57 @@ export async function createMonitor(app, settings, locale = 'en') {
   await pressButton(app, t('form.save'));
 }
 
+/** Waits until Monitors shows a completed check on `monitorCount` cards. */
+export async function waitForCheckedMonitors(app, monitorCount) {
+  await expect(getVisibleText(app, /^Last checked/)).toHaveCount(monitorCount, {
+    timeout: FIRST_CHECK_MS,
+  });
+}
+
 /** Starts on a fresh install, finishes onboarding, creates a monitor and waits for its first check. */
-export async function createFirstMonitor(app, panel, settings = { serviceId: 'ind-biometrics' }) {
+export async function createFirstMonitor(app, panel, settings = BIOMETRICS_MONITOR) {
   await finishOnboarding(app, panel);
   await createMonitor(app, settings);
-  await expect(getVisibleText(app, 'Last checked just now')).toBeVisible();
+  await waitForCheckedMonitors(app, 1);
+}
+
+/** Starts and ends on Monitors. */
+export async function buyPro(app) {
+  await pressButton(app, 'Free plan');
+  await pressButton(app, 'Subscribe');
+  await expect(getControl(app, 'button', 'Pro plan')).toBeVisible();
+}
+
+/** Like `createFirstMonitor`, but buys Pro and creates each of `monitors`, in order. */
+export async function createMonitorsOnPro(app, panel, monitors) {
+  await finishOnboarding(app, panel);
+  await buyPro(app);
+  for (const settings of monitors) await createMonitor(app, settings);
+  await waitForCheckedMonitors(app, monitors.length);
+}
+
+/** Starts and ends on Monitors. */
+export async function deleteMonitor(app, serviceName) {
+  await getRow(app, serviceName).click();
+  await pressButton(app, 'Delete');
+  await pressButton(app, 'Delete monitor');
+  await expect(getControl(app, 'heading', 'Monitors')).toBeVisible();
+}
+
+export async function restartApp(panel) {
+  await panel.setApp('Closed');
+  await panel.setApp('Open');
+}
+
+/**
+ * Asserts that Monitor detail highlights `slot` as the match of a tapped alert.
+ * @param {{ locationId: string, day: string, time: string }} slot
+ * @param {'Open' | 'Gone'} [availability]
+ */
+export async function expectAlertedSlot(app, slot, availability = 'Open') {
+  const region = getControl(app, 'region', 'From your alert');
+  await expect(getVisibleText(region, formatFullDay(slot.day))).toBeInViewport();
+  await expect(getVisibleText(region, slot.time)).toBeInViewport();
+  await expect(getVisibleText(region, findLocation(slot.locationId).name)).toBeInViewport();
+  await expect(getVisibleText(region, availability)).toBeInViewport();
 }
