@@ -13,6 +13,9 @@ import { listen } from './listen.js';
 import { createMetrics } from './metrics.js';
 import { createSources } from './sources/index.js';
 
+/** When many feeds are due at once, their checks must queue for a connection and not time out. */
+const CHECK_POOL_TIMEOUT_MS = 120_000;
+
 /**
  * Migrates and serves the API, with a checker and a sender that wait to be called.
  * @param {ReturnType<import('./settings.js').readSettings>} settings
@@ -21,9 +24,10 @@ import { createSources } from './sources/index.js';
 export async function openServer(settings, log) {
   const { databaseUrl, intervals, relay, host } = settings;
 
-  // Three pools, so that neither a rush of calls nor a slow relay leaves the checks without.
-  const pools = Array.from({ length: 3 }, () => createPool(databaseUrl, log));
-  const [pool, apiPool, senderPool] = pools;
+  // Separate pools, so that neither API load nor a slow relay can exhaust the checks' connections.
+  const pool = createPool(databaseUrl, log, { connectionTimeoutMillis: CHECK_POOL_TIMEOUT_MS });
+  const apiPool = createPool(databaseUrl, log);
+  const senderPool = createPool(databaseUrl, log);
 
   const metrics = createMetrics({ pool: apiPool, intervals });
   const sender = createSender({ pool: senderPool, relay, metrics, log });
@@ -34,11 +38,11 @@ export async function openServer(settings, log) {
 
   async function stop() {
     await Promise.all([...listeners, checker, sender].map((part) => part.close()));
-    await Promise.all(pools.map((each) => each.end()));
+    await Promise.all([pool.end(), apiPool.end(), senderPool.end()]);
   }
 
   try {
-    await migrate(pool, log);
+    await migrate(apiPool, log);
     await migrateWorker(pool, log);
     await addFeeds(pool, catalogueFeeds());
     listeners.push(await listen(createApi({ pool: apiPool, settings, log }), settings.port, host));

@@ -34,7 +34,7 @@ const CONTENTS = {
   pro_ended: ({ kind, pausedCount }) => ({ body: { count: pausedCount }, data: { kind } }),
 };
 
-/** @param {import('../db/outbox.js').Push} push with its facts */
+/** @param {import('../db/outbox.js').Push} push with its details */
 export function toMessage(push) {
   const { title, body, data } = CONTENTS[push.kind](push);
   return {

@@ -8,7 +8,7 @@ import { forgetTokens } from '../db/devices.js';
 import { shareCalendars } from '../db/locks.js';
 import * as outbox from '../db/outbox.js';
 import { transaction } from '../db/pool.js';
-import { withFacts } from '../db/pushFacts.js';
+import { loadSendablePushes } from '../db/pushDetails.js';
 import { toMessage } from './messages.js';
 import { postToRelay } from './relay.js';
 
@@ -51,7 +51,7 @@ export function createSender({ pool, relay, metrics, log }) {
 
   async function markSent(db, sent, secondsUnderWay) {
     const alerts = sent.filter(isSlotAlert);
-    const partial = alerts.filter(({ isWhole }) => !isWhole);
+    const partial = alerts.filter(({ isPartial }) => isPartial);
     await saveAlerted(db, alerts);
     await outbox.deletePushes(db, idsOf(without(sent, partial)));
     if (partial.length > 0) await outbox.keepUnsentSlots(db, partial);
@@ -69,7 +69,7 @@ export function createSender({ pool, relay, metrics, log }) {
       const calendars = pushes.filter(isSlotAlert).map(({ subject }) => subject);
       await shareCalendars(db, calendars);
       const claimed = await outbox.claimPushes(db, idsOf(pushes));
-      await outbox.deletePushes(db, idsOf(without(claimed, await withFacts(db, claimed))));
+      await outbox.deletePushes(db, idsOf(without(claimed, await loadSendablePushes(db, claimed))));
     });
 
   async function sendBatch() {
@@ -78,7 +78,7 @@ export function createSender({ pool, relay, metrics, log }) {
       const claimedAt = performance.now();
       if (claimed.length === BATCH_SIZE) wake();
 
-      const pushes = await withFacts(db, claimed);
+      const pushes = await loadSendablePushes(db, claimed);
       const { sent, invalidTokens } = await post(pushes);
       const unsent = without(claimed, sent);
       if (sent.length > 0) await markSent(db, sent, (performance.now() - claimedAt) / 1000);

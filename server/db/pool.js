@@ -16,21 +16,22 @@ types.setTypeParser(pg.types.builtins.DATE, (day) => day);
 /**
  * @param {string} connectionString
  * @param {import('pino').Logger} log
- * @param {number} [max] connections
+ * @param {pg.PoolConfig} [overrides]
  */
-export function createPool(connectionString, log, max = 8) {
-  // As psql does, fall back on the login name, also where USER is unset.
+export function createPool(connectionString, log, overrides) {
+  // pg reads its default user from USER. If that is unset, use the OS account name, as psql does.
   if (!new pg.Client({ connectionString }).user) pg.defaults.user = userInfo().username;
 
   const pool = new pg.Pool({
     connectionString,
-    max,
+    max: 8,
     types,
     application_name: 'plekje',
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     onConnect: (client) => client.query(SESSION_SETTINGS),
+    ...overrides,
   });
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'connection lost')));
   pool.on('error', (err) => log.debug({ err }, 'idle connection discarded'));

@@ -17,7 +17,7 @@ export async function surround(world) {
   ]);
   const ownAddress = new URL(database.url);
   ownAddress.searchParams.set('application_name', 'test');
-  const db = createPool(ownAddress.href, pino({ enabled: false }), 3);
+  const db = createPool(ownAddress.href, pino({ enabled: false }), { max: 3 });
   const count = async (rows) => (await one(db, `SELECT count(*)::int FROM ${rows}`)).count;
 
   return Object.assign(world, {
