@@ -2,11 +2,15 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import { LOOPBACK, freePort } from './ports.js';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+// Before it listens, Expo tests the port by opening and closing it, which resets a connection.
+const STARTUP_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET'];
+const RETRY_DELAY_MS = 200;
 
 // Expo then needs no network or account, and opens no window of its own.
 const SELF_CONTAINED = {
@@ -29,20 +33,20 @@ function report(line) {
   if (line.trim() && !/Waiting on|Logs for your project/.test(line)) console.log(line);
 }
 
-async function fetchOnceListening(url) {
+async function fetchWithRetry(url) {
   for (;;) {
     try {
       return await fetch(url);
     } catch (error) {
-      if (error.cause?.code !== 'ECONNREFUSED') throw error;
-      await pause(200);
+      if (!STARTUP_ERROR_CODES.includes(error.cause?.code)) throw error;
+      await sleep(RETRY_DELAY_MS);
     }
   }
 }
 
 /** Asks for the web bundle as a browser would, and says whether it built. */
 async function buildFirstBundle(origin) {
-  const page = await (await fetchOnceListening(origin)).text();
+  const page = await (await fetchWithRetry(origin)).text();
   const script = page.match(/<script src="([^"]+)"/)?.[1];
   if (!script) return false;
   const bundle = await fetch(new URL(script, origin));
