@@ -38,6 +38,9 @@ const UNLISTED_SERVICE = ['stand-in-uic', 'Utrecht International Center'];
 const productOf = (serviceId) =>
   findService(serviceId).bookingUrl.split('/services/')[1] ?? `stand-in-${serviceId}`;
 
+/** The only catalogue service whose real `internalId` is known. */
+const STUDENT_SERVICE = { publicId: productOf('utrecht-student-registration'), internalId: 166 };
+
 /** @returns {[string, string][]} public ids and names */
 function servicesAt({ locationId }) {
   const offered = servicesOf('UTRECHT').filter(({ locationIds }) =>
@@ -47,7 +50,7 @@ function servicesAt({ locationId }) {
   return [...names, UNLISTED_SERVICE];
 }
 
-function routes({ diary, trouble, variant, recordHold }) {
+function createRouter({ diary, trouble, variant, recordHold }) {
   const router = Router();
   const onWire = (id) => (variant().renumbered ? `new${id}` : id);
   const unlessSparse = (fields) => (variant().sparse ? {} : fields);
@@ -84,7 +87,7 @@ function routes({ diary, trouble, variant, recordHold }) {
   router.get(`${REST}/branches/:branch/services`, (req, res) => {
     const services = servicesAt(res.locals.branch).map(([publicId, name], index) => ({
       publicId: onWire(publicId),
-      internalId: 900 + index,
+      internalId: publicId === STUDENT_SERVICE.publicId ? STUDENT_SERVICE.internalId : 900 + index,
       name,
       ...unlessSparse({ duration: DURATION, additionalDuration: ADDITIONAL_DURATION }),
     }));
@@ -119,4 +122,4 @@ function routes({ diary, trouble, variant, recordHold }) {
 }
 
 /** @type {import('./serve.js').StandIn} */
-export const utrecht = { productOf, routes };
+export const utrecht = { productOf, routes: createRouter };

@@ -6,7 +6,8 @@ import { ReadFailure } from './contract.js';
 import { quote } from './reading/failures.js';
 import { CALENDARS, SITES } from './sites.js';
 
-const DEADLINES = { requestMs: 10_000, visitMs: 45_000 };
+/** @type {import('./sites.js').Timeouts} */
+const DEFAULT_TIMEOUTS = { requestMs: 10_000, renderMs: 10_000, pagingMs: 25_000, visitMs: 45_000 };
 
 const sitesByCalendar = new Map(CALENDARS.map(({ id, site }) => [id, site]));
 const calendarsByService = new Map(
@@ -24,12 +25,12 @@ function userAgentFor(contactUrl) {
 /**
  * @param {ReturnType<import('../settings.js').readSourceSettings>} settings
  * @param {object} options
- * @param {import('pino').Logger} options.log
+ * @param {Pick<import('pino').Logger, 'warn' | 'error'>} options.log
  * @param {import('./contract.js').Gate} options.gate
- * @param {typeof DEADLINES} [options.deadlines]
- * @param {(reply: import('./sites.js').RawReply) => void} [options.onReply] hears every reply
+ * @param {Partial<import('./sites.js').Timeouts>} [options.timeouts] overrides the defaults
+ * @param {(reply: import('./sites.js').RawReply) => void} [options.onReply] called for every reply
  */
-export function createSources(settings, { log, gate, deadlines = DEADLINES, onReply }) {
+export function createSources(settings, { log, gate, timeouts, onReply }) {
   const closing = new AbortController();
   // Every waiting request listens to it.
   setMaxListeners(Infinity, closing.signal);
@@ -44,8 +45,9 @@ export function createSources(settings, { log, gate, deadlines = DEADLINES, onRe
         userAgent: userAgentFor(settings.contactUrl),
         requestsPerMinute: settings.requestsPerMinute,
         closing: closing.signal,
-        deadlines,
+        timeouts: { ...DEFAULT_TIMEOUTS, ...timeouts },
         gate,
+        log,
         chromium,
         onReply,
       }),

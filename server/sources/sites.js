@@ -19,13 +19,20 @@
  *
  * @typedef {{ site: string, url: string, status: number, body: string }} RawReply
  *
+ * @typedef {object} Timeouts
+ * @property {number} requestMs one HTTP request, body included, or one action on a page
+ * @property {number} renderMs a page with no pending request to render the expected content
+ * @property {number} pagingMs paging through calendar months, for all offices of a visit together
+ * @property {number} visitMs one browser visit
+ *
  * @typedef {object} AccessOptions What a reader hands to its HTTP or browser access.
  * @property {string} site
  * @property {string} origin
  * @property {string} userAgent
  * @property {number} requestsPerMinute
- * @property {{ requestMs: number, visitMs: number }} deadlines
+ * @property {Timeouts} timeouts
  * @property {import('./contract.js').Gate} gate
+ * @property {import('pino').Logger} log
  * @property {AbortSignal} closing
  * @property {ReturnType<import('./access/chromium.js').createChromium>} chromium
  * @property {(reply: RawReply) => void} [onReply]

@@ -23,9 +23,10 @@ function timesReply(times, fault) {
 }
 
 /** @param {import('../serve.js').Backstage} backstage */
-export function api({ diary, trouble, variant, recordHold }) {
+export function createApiRouter({ diary, trouble, variant, recordHold }) {
   const router = Router();
-  const lastDay = () => addDays(dutchToday(), variant().horizonDays ?? HORIZON_DAYS);
+  const getFirstDay = () => addDays(dutchToday(), variant().leadTimeDays ?? 0);
+  const getLastDay = () => addDays(dutchToday(), variant().horizonDays ?? HORIZON_DAYS);
 
   function send(res, dataFor, locationId) {
     const write = (fault) => JSON.stringify({ data: dataFor(fault), success: true });
@@ -60,7 +61,10 @@ export function api({ diary, trouble, variant, recordHold }) {
   });
 
   router.get('/proxy/warp/activity/appointmentdaterange', (req, res) => {
-    send(res, () => ({ minDate: `${dutchToday()}T00:00:00`, maxDate: `${lastDay()}T00:00:00` }));
+    send(res, () => ({
+      minDate: `${getFirstDay()}T00:00:00`,
+      maxDate: `${getLastDay()}T00:00:00`,
+    }));
   });
 
   router.get('/proxy/warp/location/forappointment', (req, res) => {
@@ -73,11 +77,12 @@ export function api({ diary, trouble, variant, recordHold }) {
   router.get('/proxy/warp/appointment/firstAvailableAppointmentTime', (req, res) => {
     const activity = byId(ACTIVITIES, req.query.activityId);
     const until = padded(req.query.toDate);
-    const firsts = activity.offices.map((office) => ({
+    const fieldName = variant().firstTimeField ?? 'firstAvailableTime';
+    const firstTimes = activity.offices.map((office) => ({
       locationId: office.id,
-      firstAvailableTime: timesBetween(activity, office, dutchToday(), until)[0] ?? null,
+      [fieldName]: timesBetween(activity, office, dutchToday(), until)[0] ?? null,
     }));
-    send(res, () => firsts);
+    send(res, () => firstTimes);
   });
 
   router.get('/proxy/warp/appointment/:timesCall', (req, res) => {

@@ -9,9 +9,13 @@
  * - `unnamedDateField`: the date field has a label, but not the id `date-select`
  * - `fiftyDays`: the page loads 50 days at a time instead of a month
  * - `opensOnFirstFree`: the calendar starts at the earliest free day
+ * - `disabledWhenFull`: with no earliest time, the calendar is disabled and loads nothing
+ * - `leadTimeDays`: how far ahead the calendar starts
  * - `horizonDays`: how far ahead the calendar ends
  * - `delayMs`: how long the page waits, with no sign of it, before it loads another month
  * - `timesCall`: another name for `availabletimelist`
+ * - `firstTimeField`: another name for `firstAvailableTime`
+ * - `scriptStatus`: an HTTP error status for the page's scripts
  * - `productShift`: added to the number in `?product=`
  */
 import { createRequire } from 'node:module';
@@ -20,7 +24,7 @@ import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 import { servicesOf } from '../../../domain/catalogue.js';
 import { escapeHtml, openSlots, page } from '../pages.js';
-import { TOKEN, api } from './api.js';
+import { TOKEN, createApiRouter } from './api.js';
 
 const API_PATH = '/JCC/Afspraakgeleiding/Api/api';
 const PAGE_SCRIPTS = fileURLToPath(new URL('page', import.meta.url));
@@ -42,12 +46,15 @@ const portal = (settings) => `
     <p role="status" hidden>Laden…</p>
   </main>`;
 
-function routes(backstage) {
-  const { diary, trouble, variant } = backstage;
+function createRouter(context) {
+  const { diary, trouble, variant } = context;
   const router = Router();
   router.use('/duet', express.static(DUET));
+  router.use('/scripts', (req, res, next) =>
+    variant().scriptStatus ? res.sendStatus(variant().scriptStatus) : next(),
+  );
   router.use('/scripts', express.static(PAGE_SCRIPTS));
-  router.use(API_PATH, api(backstage));
+  router.use(API_PATH, createApiRouter(context));
 
   router.get('/', (req, res) => {
     const host = variant().apiElsewhere ? `http://localhost:${req.socket.localPort}` : '';
@@ -63,4 +70,4 @@ function routes(backstage) {
 }
 
 /** @type {import('../serve.js').StandIn} */
-export const denHaag = { productOf: (serviceId) => serviceId, routes };
+export const denHaag = { productOf: (serviceId) => serviceId, routes: createRouter };

@@ -7,7 +7,10 @@
  * - `skipsPeople`: the locations come without the step for the number of people
  * - `tenureAsList`: the housing question is a list instead of radio buttons
  * - `restyled`: cards have neither their known names nor Bootstrap's classes
- * - `whenFull`: `waiting-list` for that wording, or `apology` to leave full locations out
+ * - `cardsAsLinks`: cards are links, which the reader does not recognise
+ * - `cardLabels`: other card headings, by location id
+ * - `whenFull`: `waiting-list` for that wording, `disabled` to disable a full location's card, or
+ *   `apology` to omit it
  */
 import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
@@ -36,8 +39,11 @@ function subjectsAt({ kind, term }) {
   return SUBJECTS.filter(({ name }) => name.toLowerCase().includes(firstWord));
 }
 
-function routes({ diary, trouble, variant, recordHold }) {
+function createRouter({ diary, trouble, variant, recordHold }) {
   const router = Router();
+  // A plain submit redirects to a new page number, and that GET consumes the buffered step.
+  const bufferedSteps = new Map();
+  let pageCount = 0;
 
   function locations({ service }, siteFault) {
     if (siteFault === 'changed') return steps.REDESIGN;
@@ -50,7 +56,8 @@ function routes({ diary, trouble, variant, recordHold }) {
     const listed = places.filter(({ earliest }) => earliest || variant().whenFull !== 'apology');
     const apology = listed.length < places.length ? steps.APOLOGY : '';
     return (
-      apology + steps.locationList(siteFault === 'untidy' ? jumble(listed) : listed, variant())
+      apology +
+      steps.renderLocationList(siteFault === 'untidy' ? jumble(listed) : listed, variant())
     );
   }
 
@@ -95,7 +102,11 @@ function routes({ diary, trouble, variant, recordHold }) {
   router.get(ENTRY, (req, res) => {
     const subjects = subjectsAt(req.params);
     if (subjects.length === 0) return res.sendStatus(404);
-    if (!('0' in req.query)) return res.cookie('JSESSIONID', 'stand-in').redirect(`${req.path}?0`);
+    const [pageNumber] = Object.keys(req.query);
+    const bufferedStep = bufferedSteps.get(pageNumber);
+    bufferedSteps.delete(pageNumber);
+    if (bufferedStep) return trouble.send(res.type('html'), () => wholePage(req, bufferedStep));
+    if (pageNumber !== '0') return res.cookie('JSESSIONID', 'stand-in').redirect(`${req.path}?0`);
     const firstStep = (fault) =>
       req.params.kind === 'product'
         ? afterSubject(subjects[0], fault)
@@ -106,7 +117,9 @@ function routes({ diary, trouble, variant, recordHold }) {
   router.post(ENTRY, express.urlencoded(), (req, res) => {
     if (!req.get('cookie')?.includes('JSESSIONID=')) return res.status(410).send('Page Expired');
     if (!req.get('wicket-ajax')) {
-      return trouble.send(res.type('html'), (fault) => wholePage(req, nextStep(req, fault)));
+      pageCount += 1;
+      bufferedSteps.set(String(pageCount), nextStep(req, trouble.faultAt()));
+      return res.redirect(`${req.path}?${pageCount}`);
     }
     const component = (fault) => `<component><![CDATA[${nextStep(req, fault)}]]></component>`;
     trouble.send(res.type('xml'), (fault) => `<ajax-response>${component(fault)}</ajax-response>`);
@@ -116,4 +129,4 @@ function routes({ diary, trouble, variant, recordHold }) {
 }
 
 /** @type {import('../serve.js').StandIn} */
-export const rotterdam = { productOf: (serviceId) => serviceId, routes };
+export const rotterdam = { productOf: (serviceId) => serviceId, routes: createRouter };

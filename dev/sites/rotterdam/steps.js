@@ -60,16 +60,22 @@ function statusOf({ earliest, fault }, variant) {
   return variant.whenFull === 'waiting-list' ? 'Wachtrij beschikbaar' : 'Geen tijden beschikbaar';
 }
 
-/** @param {{ locationId: string, earliest?: object, fault: string | null }[]} places */
-export function locationList(places, variant) {
-  const cards = places.map((place, index) => {
-    const spaced = (text) =>
-      place.fault === 'untidy' ? ` ${text} `.replaceAll(' ', '\u00a0 ') : text;
-    const label = spaced(findLocation(place.locationId).name.replace('Rotterdam ', ''));
-    const status = spaced(statusOf(place, variant));
-    return variant.restyled
-      ? choice(`locaties:${index}`, label, status, 'btn')
-      : choice(`keuzes:${index}:give-focus`, label, status);
-  });
+function renderCard(location, index, variant) {
+  const addSpaces = (text) =>
+    location.fault === 'untidy' ? ` ${text} `.replaceAll(' ', '\u00a0 ') : text;
+  const defaultLabel = findLocation(location.locationId).name.replace('Rotterdam ', '');
+  const label = addSpaces(variant.cardLabels?.[location.locationId] ?? defaultLabel);
+  const status = addSpaces(statusOf(location, variant));
+
+  if (variant.cardsAsLinks) return `<p><a href="#">${escapeHtml(`${label}: ${status}`)}</a></p>`;
+  if (variant.restyled) return choice(`locaties:${index}`, label, status, 'btn');
+  const card = choice(`keuzes:${index}:give-focus`, label, status);
+  const isDisabled = variant.whenFull === 'disabled' && !location.earliest;
+  return isDisabled ? card.replace('<button', '<button disabled') : card;
+}
+
+/** @param {{ locationId: string, earliest?: object, fault: string | null }[]} locations */
+export function renderLocationList(locations, variant) {
+  const cards = locations.map((location, index) => renderCard(location, index, variant));
   return `<h2>Kies een locatie</h2><div class="list-group">${cards.join('')}</div>`;
 }

@@ -6,46 +6,55 @@ import { createVisit } from './visit.js';
 
 const REQUESTS_PER_VISIT = 10;
 
-const DECORATION = ['image', 'font', 'media'];
+const BLOCKED_RESOURCE_TYPES = ['image', 'font', 'media'];
 
 /**
  * @typedef {import('playwright-core').Request} Request
  *
  * @param {import('../sites.js').AccessOptions} options
  * @param {object} rules
- * @param {() => object} rules.look runs in the page, and says what it shows
- * @param {() => void} [rules.prepare] runs in the page, before its own scripts
+ * @param {() => object} rules.readView runs in the page and returns its visible state
+ * @param {() => void} [rules.initScript] runs in the page, before its own scripts
  * @param {(request: Request) => boolean} rules.isData whether the read depends on a request
  * @param {(request: Request) => boolean} rules.mayPost whether anything but a GET may leave
  */
-export function createBrowserAccess(options, { look, prepare, isData, mayPost }) {
-  const { site, origin, userAgent, requestsPerMinute, deadlines, chromium, onReply } = options;
-  // One page a site, so that a site that hangs never keeps another from the browser.
-  const takeTurn = createBudget({
+export function createBrowserAccess(options, { readView, initScript, isData, mayPost }) {
+  const { site, origin, userAgent, requestsPerMinute, timeouts, chromium, log, onReply } = options;
+  // One page per site, so a hanging site never blocks another site's visits.
+  const runWithinBudget = createBudget({
     ...options,
     turnsPerMinute: requestsPerMinute / REQUESTS_PER_VISIT,
     atOnce: 1,
-    deadlineMs: deadlines.visitMs,
+    deadlineMs: timeouts.visitMs,
   });
-  // A service worker's requests would get past the route below.
-  const visitor = { userAgent, locale: 'nl-NL', timezoneId: DUTCH_ZONE, serviceWorkers: 'block' };
+  // A service worker's requests would bypass the route below.
+  const contextOptions = {
+    userAgent,
+    locale: 'nl-NL',
+    timezoneId: DUTCH_ZONE,
+    serviceWorkers: 'block',
+  };
 
   const isAllowed = (request) =>
-    request.method() === 'GET' ? !DECORATION.includes(request.resourceType()) : mayPost(request);
+    request.method() === 'GET'
+      ? !BLOCKED_RESOURCE_TYPES.includes(request.resourceType())
+      : mayPost(request);
 
   async function startVisit(context) {
-    context.setDefaultTimeout(deadlines.requestMs);
-    if (prepare) await context.addInitScript(prepare);
+    context.setDefaultTimeout(timeouts.requestMs);
+    if (initScript) await context.addInitScript(initScript);
     const page = await context.newPage();
     const traffic = watchTraffic(page, {
+      origin,
       isData,
-      deadlineMs: deadlines.requestMs,
+      timeoutMs: timeouts.requestMs,
       onReply: (reply) => onReply?.({ site, ...reply }),
     });
     await context.route('**/*', (route, request) =>
       isAllowed(request) && !traffic.wasRefused() ? route.continue() : route.abort(),
     );
-    return createVisit({ page, traffic, origin, look, patienceMs: deadlines.requestMs });
+    const logWarning = (message) => log.warn({ site }, message);
+    return createVisit({ page, traffic, origin, readView, timeouts, logWarning });
   }
 
   return {
@@ -55,8 +64,8 @@ export function createBrowserAccess(options, { look, prepare, isData, mayPost })
      * @returns {Promise<Result>}
      */
     visit: (work) =>
-      takeTurn((signal) =>
-        chromium.withContext(visitor, signal, (context) => startVisit(context).then(work)),
+      runWithinBudget((signal) =>
+        chromium.withContext(contextOptions, signal, (context) => startVisit(context).then(work)),
       ),
   };
 }

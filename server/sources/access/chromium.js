@@ -51,10 +51,12 @@ async function launch(path) {
 export function createChromium({ path, log }) {
   let running = null;
   let closed = false;
+  let hasLoggedLaunchError = false;
 
-  async function start() {
+  async function startBrowser() {
     try {
       const browser = await launch(path);
+      hasLoggedLaunchError = false;
       browser.on('disconnected', () => {
         running = null;
         if (!closed) log.warn('Chromium stopped; the next visit starts it again');
@@ -62,7 +64,14 @@ export function createChromium({ path, log }) {
       return browser;
     } catch (error) {
       running = null;
-      log.error({ err: error }, 'Chromium did not start, so the sites that need it are unreadable');
+      // Every visit retries the launch, and its own failure repeats the reason.
+      if (!hasLoggedLaunchError) {
+        log.error(
+          { err: error },
+          'Chromium did not start, so the sites that need it are unreadable',
+        );
+      }
+      hasLoggedLaunchError = true;
       throw new ReadFailure(`the browser did not start: ${quote(error.message)}`);
     }
   }
@@ -89,7 +98,7 @@ export function createChromium({ path, log }) {
      * @returns {Promise<Result>}
      */
     async withContext(options, signal, work) {
-      const browser = await unlessAborted((running ??= start()), signal);
+      const browser = await unlessAborted((running ??= startBrowser()), signal);
       const opening = browser.newContext(options);
       try {
         return await unlessAborted(opening.then(work), signal);

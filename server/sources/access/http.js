@@ -29,12 +29,12 @@ async function readBody(response) {
  *   gives the body of a good reply, and rejects with a `ReadFailure` otherwise
  */
 export function createHttpAccess(options) {
-  const { site, origin, userAgent, requestsPerMinute, deadlines, onReply } = options;
-  const takeTurn = createBudget({
+  const { site, origin, userAgent, requestsPerMinute, timeouts, onReply } = options;
+  const runWithinBudget = createBudget({
     ...options,
     turnsPerMinute: requestsPerMinute,
     atOnce: REQUESTS_AT_ONCE,
-    deadlineMs: deadlines.requestMs,
+    deadlineMs: timeouts.requestMs,
   });
 
   async function request(url, headers, signal) {
@@ -53,7 +53,7 @@ export function createHttpAccess(options) {
 
   return {
     get: (path, headers) =>
-      takeTurn((signal) =>
+      runWithinBudget((signal) =>
         request(origin + path, headers, signal).catch((error) => {
           // fetch reports every network fault as a TypeError with a cause.
           throw error.cause

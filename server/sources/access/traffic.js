@@ -11,29 +11,38 @@ function checkConnection(request) {
   if (cause && cause !== CANCELLED) throw connectionFailed(cause);
 }
 
+/** A 403 for an optional resource, such as a stylesheet, does not mean that the client is blocked. */
+const isResourceRefusal = (response) =>
+  response.status() === 429 ||
+  (response.status() === 403 && response.request().resourceType() === 'script');
+
+const getFailure = (response) =>
+  failureOfStatus(response.status(), response.headers()['retry-after']);
+
 /**
  * @param {import('playwright-core').Page} page
  * @param {object} options
+ * @param {string} options.origin the site's origin
  * @param {(request: import('playwright-core').Request) => boolean} options.isData
- * @param {number} options.deadlineMs for each request, body included
+ * @param {number} options.timeoutMs for each request, body included
  * @param {(reply: { url: string, status: number, body: string }) => void} options.onReply
  */
-export function watchTraffic(page, { isData, deadlineMs, onReply }) {
-  const newRound = () => ({ pending: new Set(), replies: [], failure: null });
-  let round = newRound();
+export function watchTraffic(page, { origin, isData, timeoutMs, onReply }) {
+  const createState = () => ({ pending: new Set(), replies: [], failure: null });
+  let state = createState();
   let refusal = null;
   let requestCount = 0;
 
-  async function receive(request, { replies }) {
+  async function receiveReply(request, { replies }) {
     const response = await request.response();
     if (!response) return checkConnection(request);
-    const [url, status, headers] = [request.url(), response.status(), response.headers()];
+    const [url, status] = [request.url(), response.status()];
     if (isRedirect(status)) return;
 
-    const failure = failureOfStatus(status, headers['retry-after']);
+    const failure = getFailure(response);
     if (failure?.kind === 'refused') refusal ??= failure;
-    checkSize(Number(headers['content-length']));
-    // There is no body when the connection broke, or when the page has already moved on.
+    checkSize(Number(response.headers()['content-length']));
+    // There is no body after a connection error or a later navigation.
     const [{ value: bytes }] = await Promise.allSettled([response.body()]);
     const body = bytes?.toString();
     onReply({ url, status, body: body ?? '' });
@@ -43,47 +52,52 @@ export function watchTraffic(page, { isData, deadlineMs, onReply }) {
     if (bytes) replies.push({ url: new URL(url), body });
   }
 
-  function follow(request, itsRound) {
+  function trackRequest(request, requestState) {
     let timer;
-    const followed = new Promise((resolve, reject) => {
-      timer = setTimeout(() => reject(tooSlow(deadlineMs)), deadlineMs).unref();
-      receive(request, itsRound).then(resolve, reject);
+    const completion = new Promise((resolve, reject) => {
+      timer = setTimeout(() => reject(tooSlow(timeoutMs)), timeoutMs).unref();
+      receiveReply(request, requestState).then(resolve, reject);
     })
       .catch((error) => {
-        itsRound.failure ??=
+        requestState.failure ??=
           error instanceof ReadFailure ? error : connectionFailed(quote(error.message));
       })
       .finally(() => {
         clearTimeout(timer);
-        itsRound.pending.delete(followed);
+        requestState.pending.delete(completion);
       });
-    itsRound.pending.add(followed);
+    requestState.pending.add(completion);
   }
 
   page.on('request', (request) => {
     const isDocument = request.isNavigationRequest() && request.frame() === page.mainFrame();
     if (!isDocument && !isData(request)) return;
     requestCount += 1;
-    follow(request, round);
+    trackRequest(request, state);
+  });
+
+  page.on('response', (response) => {
+    const isSameOrigin = new URL(response.url()).origin === origin;
+    if (isSameOrigin && isResourceRefusal(response)) refusal ??= getFailure(response);
   });
 
   return {
-    /** @returns {{ url: URL, body: string }[]} the good replies, in the order that they came */
-    replies: () => round.replies,
+    /** @returns {{ url: URL, body: string }[]} the successful replies, in order of arrival */
+    getReplies: () => state.replies,
 
-    requestCount: () => requestCount,
+    getRequestCount: () => requestCount,
 
     wasRefused: () => refusal !== null,
 
-    /** Waits until no request is under way, and rejects if any has failed. */
-    async settle() {
-      while (round.pending.size > 0 && !round.failure) await Promise.race(round.pending);
-      if (refusal ?? round.failure) throw refusal ?? round.failure;
+    /** Waits until no request is pending, and rejects if any has failed. */
+    async waitForIdle() {
+      while (state.pending.size > 0 && !state.failure) await Promise.race(state.pending);
+      if (refusal ?? state.failure) throw refusal ?? state.failure;
     },
 
-    /** Forgets replies and failures, though never a refusal. */
-    startOver() {
-      round = newRound();
+    /** Clears replies and failures, but keeps a refusal. */
+    resetState() {
+      state = createState();
     },
   };
 }

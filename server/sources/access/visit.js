@@ -4,8 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { ReadFailure } from '../contract.js';
 import { quote } from '../reading/failures.js';
 
-/** A page counts as being at rest when it has neither changed nor asked anything for this long. */
-const REST_MS = 40;
+/** A page is stable when two consecutive polls find the same state and request count. */
+const POLL_INTERVAL_MS = 40;
 
 /** Runs in the page. */
 function lookAround() {
@@ -25,69 +25,73 @@ function lookAround() {
 
 /**
  * @template View
- * @param {object} parts
- * @param {import('playwright-core').Page} parts.page
- * @param {ReturnType<import('./traffic.js').watchTraffic>} parts.traffic
- * @param {string} parts.origin
- * @param {() => View} parts.look runs in the page, and says what it shows
- * @param {number} parts.patienceMs how long a page that asks for nothing may take to change
+ * @param {object} options
+ * @param {import('playwright-core').Page} options.page
+ * @param {ReturnType<import('./traffic.js').watchTraffic>} options.traffic
+ * @param {string} options.origin
+ * @param {() => View} options.readView runs in the page and returns its visible state
+ * @param {import('../sites.js').Timeouts} options.timeouts
+ * @param {(message: string) => void} options.logWarning
  */
-export function createVisit({ page, traffic, origin, look, patienceMs }) {
-  async function glance() {
+export function createVisit({ page, traffic, origin, readView, timeouts, logWarning }) {
+  async function readPageState() {
     try {
-      return { ...(await page.evaluate(lookAround)), view: await page.evaluate(look) };
+      return { ...(await page.evaluate(lookAround)), view: await page.evaluate(readView) };
     } catch (error) {
-      const isBetweenDocuments = error.message.includes('Execution context was destroyed');
-      if (isBetweenDocuments) return { heading: '', isParsed: false };
+      const isNavigating = error.message.includes('Execution context was destroyed');
+      if (isNavigating) return { heading: '', isParsed: false };
       throw error;
     }
   }
 
   /**
-   * @param {string} what for the reason, such as `press "Verder"`
+   * @param {string} description for the failure message, such as `press "Verder"`
    * @param {(page: import('playwright-core').Page) => Promise<unknown>} action
    */
-  async function act(what, action) {
+  async function runAction(description, action) {
     try {
       await action(page);
     } catch (error) {
-      // A request that failed explains more than the click that waited for it.
-      await traffic.settle();
-      throw new ReadFailure(`could not ${what}: ${quote(error.message.split('\n')[0])}`);
+      // A failed request is the root cause, so its error takes precedence.
+      await traffic.waitForIdle();
+      throw new ReadFailure(`could not ${description}: ${quote(error.message.split('\n')[0])}`);
     }
   }
 
   return {
-    act,
-    replies: traffic.replies,
+    runAction,
+    logWarning,
+    getReplies: traffic.getReplies,
 
-    open(path) {
-      traffic.startOver();
-      return act('open the page', () => page.goto(origin + path, { waitUntil: 'commit' }));
+    openPage(path) {
+      traffic.resetState();
+      return runAction('open the page', () => page.goto(origin + path, { waitUntil: 'commit' }));
     },
 
     /**
-     * @param {string} what is expected, for the reason
-     * @param {(view: View) => unknown} isShown asked only while the page is at rest
+     * @param {string} description of the expected content, for the failure message
+     * @param {(view: View) => unknown} isExpected called only while the page is stable
      * @returns {Promise<View>}
      */
-    async waitFor(what, isShown) {
-      let before = {};
-      let giveUpAt;
+    async waitFor(description, isExpected) {
+      let previous = {};
+      let deadline;
       for (;;) {
-        await traffic.settle();
-        const now = { requests: traffic.requestCount(), ...(await glance()) };
-        if (now.hasCaptcha) throw new ReadFailure('the site shows a CAPTCHA');
-        if (now.hasLogin) throw new ReadFailure('the site asks for a login');
+        await traffic.waitForIdle();
+        const requestCount = traffic.getRequestCount();
+        const current = { requestCount, ...(await readPageState()) };
+        if (current.hasCaptcha) throw new ReadFailure('the site shows a CAPTCHA');
+        if (current.hasLogin) throw new ReadFailure('the site asks for a login');
 
-        const isAtRest = isDeepStrictEqual(now, before) && now.requests === traffic.requestCount();
-        if (isAtRest && now.isParsed && isShown(now.view)) return now.view;
-        if (now.requests !== before.requests) giveUpAt = Date.now() + patienceMs;
-        if (Date.now() > giveUpAt) {
-          throw new ReadFailure(`the page ${quote(now.heading)} does not show ${what}`);
+        const isStable =
+          isDeepStrictEqual(current, previous) && requestCount === traffic.getRequestCount();
+        if (isStable && current.isParsed && isExpected(current.view)) return current.view;
+        if (requestCount !== previous.requestCount) deadline = Date.now() + timeouts.renderMs;
+        if (Date.now() > deadline) {
+          throw new ReadFailure(`the page ${quote(current.heading)} does not show ${description}`);
         }
-        before = now;
-        await sleep(REST_MS);
+        previous = current;
+        await sleep(POLL_INTERVAL_MS);
       }
     },
   };

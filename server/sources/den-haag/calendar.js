@@ -1,81 +1,98 @@
-/** Pages an office's calendar through the watched months, so that the page asks for their times. */
+/**
+ * Pages an office's calendar through the watched months, so that the page requests their times.
+ * A month is its first day, `YYYY-MM-01`.
+ */
 import { addDays, addMonths } from '../../../domain/days.js';
 import { ReadFailure } from '../contract.js';
-import { quote } from '../reading/failures.js';
-import { MONTH_NAME, monthNumber } from '../reading/months.js';
-import { coversSpan, sharedSpans, spanOfDays } from '../reading/spans.js';
-import { writeDay } from '../reading/times.js';
-import { knownOf, lastDayIn } from './overheard.js';
-import { press, see } from './page.js';
+import { findMonthNumber } from '../reading/months.js';
+import {
+  allTimeExcept,
+  coversSpan,
+  mergeSpans,
+  sharedSpans,
+  spanOfDays,
+} from '../reading/spans.js';
+import { collectOfficeReads, lastDayIn } from './overheard.js';
+import { see } from './page.js';
+import { navigateToMonth } from './picker.js';
 
-/** How long a page that has loaded only part of a month gets to ask for the rest. */
-const GRACE_MS = 600;
+/** How long to wait for a further request when the replies cover only part of a month. */
+const FOLLOW_UP_TIMEOUT_MS = 600;
 
-// A month is named by its first day.
-const monthOf = (day) => `${day.slice(0, 7)}-01`;
-const spanOfMonth = (month) => spanOfDays(month, addDays(addMonths(month, 1), -1));
-const monthIn = (label) => monthNumber(label.toLowerCase().match(MONTH_NAME)?.[0]);
+/** The nearest watched months are loaded on every visit, whatever the paging timeout. */
+const PRIORITY_MONTH_COUNT = 3;
 
-function monthShown({ monthLabel }) {
-  const [year, month] = [monthLabel.match(/\d{4}/)?.[0], monthIn(monthLabel)];
-  if (!year || !month) throw new ReadFailure(`unreadable month ${quote(monthLabel)}`);
-  return writeDay(year, month, 1);
+const getMonthSpan = (month) => spanOfDays(month, addDays(addMonths(month, 1), -1));
+const namesMonth = (text, month) => findMonthNumber(text) === Number(month.slice(5, 7));
+
+function listWatchedMonths(ranges, lastBookableDay) {
+  const months = new Set();
+  for (const { from, to } of ranges) {
+    for (let month = `${from.slice(0, 7)}-01`; month <= to; month = addMonths(month, 1)) {
+      months.add(month);
+    }
+  }
+  return [...months].filter((month) => !lastBookableDay || month <= lastBookableDay);
 }
 
-function monthsBetween(firstDay, lastDay) {
-  const months = [];
-  for (let month = monthOf(firstDay); month <= lastDay; month = addMonths(month, 1)) {
-    months.push(month);
-  }
-  return months;
-}
-
-/** @returns {Promise<boolean>} false if the calendar ends before it gets there */
-async function turnTo(visit, month) {
-  let view = await see(visit, 'the date field', (now) => now.hasDateField);
-  if (!view.monthLabel) {
-    await press.openCalendar(visit);
-    view = await see(visit, 'the calendar', (now) => now.monthLabel);
-  }
-  while (monthShown(view) !== month) {
-    const isAhead = month > monthShown(view);
-    if (isAhead ? view.isAtLastMonth : view.isAtFirstMonth) return false;
-    const left = view.monthLabel;
-    await (isAhead ? press.nextMonth(visit) : press.previousMonth(visit));
-    view = await see(visit, 'another month', (now) => now.monthLabel && now.monthLabel !== left);
-  }
-  return true;
-}
-
-/** A page that got its days by a call unknown to Plekje would otherwise look fully booked. */
-function checkFreeDays({ freeDays }, month, watched, certain) {
-  const missed = freeDays
-    .filter((label) => monthIn(label) === Number(month.slice(5, 7)))
+/** Without this check, a page that loads its days from an unknown endpoint would read as empty. */
+function assertFreeDaysCovered({ freeDays }, month, watchedSpans, coveredSpans) {
+  const uncoveredDay = freeDays
+    .filter((label) => namesMonth(label, month))
     .map((label) => addDays(month, Number(label.match(/\d+/)) - 1))
-    .find((day) => coversSpan(watched, spanOfDays(day)) && !coversSpan(certain, spanOfDays(day)));
-  if (missed) throw new ReadFailure(`the calendar shows ${missed} as free, but no reply covers it`);
+    .filter((day) => coversSpan(watchedSpans, spanOfDays(day)))
+    .find((day) => !coversSpan(coveredSpans, spanOfDays(day)));
+  if (uncoveredDay) {
+    throw new ReadFailure(`the calendar shows ${uncoveredDay} as free, but no reply covers it`);
+  }
+}
+
+async function loadMonth(visit, officeId, month, watchedSpans) {
+  const monthSpans = [getMonthSpan(month)];
+  const getCoveredSpans = () => {
+    const { confirmed } = collectOfficeReads(visit.getReplies(), officeId);
+    return mergeSpans(confirmed.flatMap(({ covers }) => covers));
+  };
+  const isFullyCovered = () =>
+    sharedSpans(watchedSpans, monthSpans, allTimeExcept(getCoveredSpans())).length === 0;
+  const isPartlyCovered = () => sharedSpans(monthSpans, getCoveredSpans()).length > 0;
+
+  if (isFullyCovered()) return;
+  const isReachable = await navigateToMonth(visit, month);
+  if (!isReachable) return;
+
+  // The page may skip the request for days that are not bookable, or that it knows to be full.
+  const followUpDeadline = Date.now() + FOLLOW_UP_TIMEOUT_MS;
+  const view = await see(visit, `the times of ${month.slice(0, 7)}`, ({ noDaysMessage }) => {
+    if (isFullyCovered()) return true;
+    return Date.now() > followUpDeadline && (isPartlyCovered() || namesMonth(noDaysMessage, month));
+  });
+  assertFreeDaysCovered(view, month, watchedSpans, getCoveredSpans());
 }
 
 /**
+ * Loads the priority months, then at least one later month, and more until the timeout. Later
+ * months are loaded round-robin across visits, so a slow site delays them but never hides them.
  * @param {import('../access/visit.js').Visit} visit at the office's date field
  * @param {string} officeId
  * @param {import('../contract.js').DayRange[]} ranges
+ * @param {{ timeoutMs: number, resumeMonth?: string }} paging
+ * @returns {Promise<string | undefined>} after a timeout, the next visit's `resumeMonth`
  */
-export async function loadWatchedMonths(visit, officeId, ranges) {
-  const certain = () => knownOf(visit.replies(), officeId).certain;
-  const watched = ranges.map(({ from, to }) => spanOfDays(from, to));
-  const [lastDay] = [ranges.at(-1).to, lastDayIn(visit.replies())].sort();
+export async function loadWatchedMonths(visit, officeId, ranges, { timeoutMs, resumeMonth = '' }) {
+  const deadline = Date.now() + timeoutMs;
+  const watchedSpans = ranges.map(({ from, to }) => spanOfDays(from, to));
+  const months = listWatchedMonths(ranges, lastDayIn(visit.getReplies()));
+  const laterMonths = months.slice(PRIORITY_MONTH_COUNT);
+  const orderedMonths = [
+    ...months.slice(0, PRIORITY_MONTH_COUNT),
+    ...laterMonths.filter((month) => month >= resumeMonth),
+    ...laterMonths.filter((month) => month < resumeMonth),
+  ];
 
-  for (const month of monthsBetween(ranges[0].from, lastDay)) {
-    const whole = [spanOfMonth(month)];
-    const isLoaded = () => sharedSpans(watched, whole).every((span) => coversSpan(certain(), span));
-    if (isLoaded() || !(await turnTo(visit, month))) continue;
-
-    // Days that cannot be booked yet, or any more, are never asked for.
-    const graceEnds = Date.now() + GRACE_MS;
-    const isPartlyLoaded = () => Date.now() > graceEnds && sharedSpans(certain(), whole).length > 0;
-    const what = `the times of ${month.slice(0, 7)}`;
-    const view = await see(visit, what, () => isLoaded() || isPartlyLoaded());
-    checkFreeDays(view, month, watched, certain());
+  for (const [index, month] of orderedMonths.entries()) {
+    if (index > PRIORITY_MONTH_COUNT && Date.now() >= deadline) return month;
+    await loadMonth(visit, officeId, month, watchedSpans);
   }
+  return undefined;
 }

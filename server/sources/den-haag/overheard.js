@@ -6,7 +6,7 @@
  * @typedef {import('../contract.js').GoodRead} GoodRead
  */
 import { slotDay } from '../../../domain/days.js';
-import { earliestRead, goodRead, mergeSpans, midnight, spanOfDays } from '../reading/spans.js';
+import { earliestRead, goodRead, midnight, spanOfDays } from '../reading/spans.js';
 import { toDay } from '../reading/times.js';
 import {
   parseActivities,
@@ -43,11 +43,15 @@ export const officesIn = latest(OFFICES, parseOffices);
 
 export const lastDayIn = latest(DATE_RANGE, parseLastDay);
 
-/** @returns {{ activityId?: string, officeId?: string }} whose times the page last asked for */
-export function lastAskedIn(replies) {
-  const query = repliesTo(replies, TIMES).at(-1)?.url.searchParams;
-  return { activityId: query?.get('activityId'), officeId: query?.get('locationId') };
-}
+/** @returns {string | undefined} the `locationId` of the latest request for a time list */
+export const getRequestedOfficeId = (replies) =>
+  repliesTo(replies, TIMES).at(-1)?.url.searchParams.get('locationId');
+
+/** @returns {string | undefined} the `activityId` of the latest request for any times */
+export const getRequestedActivityId = (replies) =>
+  replies
+    .findLast(({ url }) => endsIn(url, TIMES) || endsIn(url, FIRST_TIMES))
+    ?.url.searchParams.get('activityId');
 
 /** @returns {GoodRead} */
 function readTimes({ url, body }) {
@@ -66,22 +70,31 @@ function readFirstTime({ url, body }, officeId) {
   return goodRead([], toDate ? [{ from: null, until: midnight(toDay(toDate)) }] : []);
 }
 
+// The replies are polled while paging, and one can hold thousands of times.
+const timeListCache = new WeakMap();
+
+function readTimesCached(reply) {
+  if (!timeListCache.has(reply)) timeListCache.set(reply, readTimes(reply));
+  return timeListCache.get(reply);
+}
+
 /**
  * @param {Reply[]} replies
  * @param {string} officeId
- * @returns {{ reads: GoodRead[], certain: import('../contract.js').Span[] }} the reads, the most
- *   trusted last, and the time that needs no further look
+ * @returns {{ confirmed: GoodRead[], unconfirmed: GoodRead[] }} `confirmed` is in ascending order of
+ *   precedence. `unconfirmed` has the replies with no earliest time for the office, which a renamed
+ *   field would also produce
  */
-export function knownOf(replies, officeId) {
-  const firsts = repliesTo(replies, FIRST_TIMES).map((reply) => readFirstTime(reply, officeId));
-  const lists = repliesTo(replies, TIMES)
+export function collectOfficeReads(replies, officeId) {
+  const firstTimeReads = repliesTo(replies, FIRST_TIMES).map((reply) =>
+    readFirstTime(reply, officeId),
+  );
+  const timeListReads = repliesTo(replies, TIMES)
     .filter(({ url }) => url.searchParams.get('locationId') === officeId)
-    .map(readTimes);
-  // A renamed field looks just like "no earliest time", so that alone spares no month a look.
-  const doubtful = firsts.filter(({ slots }) => slots.length === 0);
-  const sure = [...firsts.filter(({ slots }) => slots.length > 0), ...lists];
+    .map(readTimesCached);
+  const hasSlots = ({ slots }) => slots.length > 0;
   return {
-    reads: [...doubtful, ...sure],
-    certain: mergeSpans(sure.flatMap(({ covers }) => covers)),
+    confirmed: [...firstTimeReads.filter(hasSlots), ...timeListReads],
+    unconfirmed: firstTimeReads.filter((read) => !hasSlots(read)),
   };
 }

@@ -4,52 +4,64 @@
  */
 import { ReadFailure } from '../contract.js';
 import { quote } from '../reading/failures.js';
+import { isApiCall, isLogin } from './overheard.js';
 
-/** Runs in the page. A click waits until the calendar stands still, so it should not slide open. */
-export function prepare() {
+/** Runs in the page. Playwright delays a click until its target's CSS transition has ended. */
+function disableTransitions() {
   const sheet = new CSSStyleSheet();
   sheet.replaceSync('.duet-date * { transition: none !important }');
   document.adoptedStyleSheets = [sheet];
 }
 
-/** Runs in the page. Controls of an office that was left stay behind, hidden. */
-export function look() {
-  const shown = (selector) =>
+/** Runs in the page. Only visible elements count: a previous office's controls stay in the DOM. */
+function readView() {
+  const queryVisible = (selector) =>
     [...document.querySelectorAll(selector)].filter((element) =>
       element.checkVisibility({ visibilityProperty: true }),
     );
-  const textOf = (selector) =>
-    shown(selector)
+  const getText = (selector) =>
+    queryVisible(selector)
       .map((element) => `${element.textContent} ${element.ariaLabel ?? ''}`)
       .join(' ')
       .trim();
-  const isOff = (button) => button.matches(':disabled, [aria-disabled="true"], .is-disabled');
-  const labelOf = (button, selector) => (button.querySelector(selector) ?? button).textContent;
+  const isDisabled = (button) => button.matches(':disabled, [aria-disabled="true"], .is-disabled');
+  const getLabel = (button, selector) => (button.querySelector(selector) ?? button).textContent;
+  const daysMessage = getText('#days-available-message');
 
   return {
-    isAtServices: /kies wat u wilt regelen/i.test(textOf('h1')),
-    isAtTimes: /kies plek en tijd/i.test(textOf('h1, h2, h3')),
-    isLoading: /\bladen\b/i.test(textOf('[role="status"]')),
-    error: shown('#notification-message[role="alert"]')[0]?.innerText.trim(),
-    offices: shown('button.location-list-item').map((button, position) => ({
-      name: labelOf(button, 'h2').trim(),
-      position,
-      isOff: isOff(button),
+    isAtServices: /kies wat u wilt regelen/i.test(getText('h1')),
+    isAtTimes: /kies plek en tijd/i.test(getText('h1, h2, h3')),
+    isLoading: /\bladen\b/i.test(getText('[role="status"]')),
+    error: queryVisible('#notification-message[role="alert"]')[0]?.innerText.trim(),
+    offices: queryVisible('button.location-list-item').map((button, index) => ({
+      name: getLabel(button, 'h2').trim(),
+      index,
+      isDisabled: isDisabled(button),
     })),
-    canChangeOffice: /locatie/i.test(textOf('button.edit-button')),
+    canChangeOffice: /locatie/i.test(getText('button.edit-button')),
     hasDateField:
-      shown('#date-select, .duet-date__input').length > 0 ||
-      /kalender te openen/i.test(textOf('button')),
-    monthLabel: textOf('.duet-date__select-label'),
-    isAtFirstMonth: shown('.duet-date__prev').some(isOff),
-    isAtLastMonth: shown('.duet-date__next').some(isOff),
-    freeDays: shown('button.duet-date__day')
-      .filter((button) => !isOff(button))
-      .map((button) => labelOf(button, '.duet-date__vhidden')),
+      queryVisible('#date-select, .duet-date__input').length > 0 ||
+      /kalender te openen/i.test(getText('button')),
+    isDateFieldDisabled: queryVisible('.duet-date__toggle').some(isDisabled),
+    noDaysMessage: /geen dagen beschikbaar/i.test(daysMessage) ? daysMessage : '',
+    monthLabel: getText('.duet-date__select-label'),
+    isAtFirstMonth: queryVisible('.duet-date__prev').some(isDisabled),
+    isAtLastMonth: queryVisible('.duet-date__next').some(isDisabled),
+    freeDays: queryVisible('button.duet-date__day')
+      .filter((button) => !isDisabled(button))
+      .map((button) => getLabel(button, '.duet-date__vhidden')),
   };
 }
 
-/** @typedef {ReturnType<typeof look>} View */
+/** @typedef {ReturnType<typeof readView>} View */
+
+/** The page's anonymous login is the only non-GET request that is allowed. */
+export const BROWSER_RULES = {
+  readView,
+  initScript: disableTransitions,
+  isData: (request) => isApiCall(new URL(request.url())),
+  mayPost: (request) => isLogin(new URL(request.url())),
+};
 
 /**
  * Waits for the portal to finish loading, and to show something or its own error.
@@ -65,7 +77,7 @@ export async function see(visit, what, isShown) {
 }
 
 const presser = (what, locate) => (visit, detail) =>
-  visit.act(what, (page) => locate(page, detail).filter({ visible: true }).first().click());
+  visit.runAction(what, (page) => locate(page, detail).filter({ visible: true }).first().click());
 
 export const press = {
   service: presser('choose the service', (page, name) =>
@@ -74,8 +86,8 @@ export const press = {
   nextStep: presser('press "Volgende stap"', (page) =>
     page.getByRole('button', { name: 'Volgende stap' }),
   ),
-  office: presser('choose the office', (page, position) =>
-    page.locator('button.location-list-item:visible').nth(position),
+  office: presser('choose the office', (page, index) =>
+    page.locator('button.location-list-item:visible').nth(index),
   ),
   changeOffice: presser('press "Wijzig locatie"', (page) =>
     page.getByRole('button', { name: 'locatie' }).and(page.locator('.edit-button')),
@@ -87,3 +99,20 @@ export const press = {
   previousMonth: presser('go back a month', (page) => page.locator('.duet-date__prev')),
   nextMonth: presser('go on a month', (page) => page.locator('.duet-date__next')),
 };
+
+/**
+ * Selects a value in the date picker's year or month dropdown.
+ * @param {import('../access/visit.js').Visit} visit
+ * @param {'year' | 'month'} unit
+ * @param {number} value a full year, or a month from 0 to 11. If it is out of the picker's range,
+ *   the nearest enabled option is selected
+ */
+export const selectPickerOption = (visit, unit, value) =>
+  visit.runAction(`select the ${unit}`, async (page) => {
+    const select = page.locator(`.duet-date__select--${unit}:visible`);
+    const enabledValues = await select
+      .locator('option:enabled')
+      .evaluateAll((options) => options.map((option) => Number(option.value)));
+    const clampedValue = Math.min(Math.max(value, enabledValues[0]), enabledValues.at(-1));
+    await select.selectOption({ value: String(clampedValue) });
+  });

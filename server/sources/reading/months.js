@@ -19,3 +19,6 @@ export const MONTH_NAME = `\\b(?:${MONTHS.flat().join('|')})\\b`;
 
 /** @returns {number} 1 for January, and 0 for a word that is no month */
 export const monthNumber = (name) => MONTHS.findIndex((names) => names.includes(name)) + 1;
+
+/** @returns {number} the number of the first month name in `text`, or 0 if it has none */
+export const findMonthNumber = (text) => monthNumber(text.toLowerCase().match(MONTH_NAME)?.[0]);

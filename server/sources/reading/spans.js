@@ -85,9 +85,8 @@ export function overlayReads(reads) {
   return goodRead(slots, covers);
 }
 
-/** @returns {GoodRead} reads of several places as one, for the time that all of them speak for */
+/** @returns {GoodRead} the union of several offices' slots, with the intersection of their covers */
 export function poolReads(reads) {
-  const covers = sharedSpans(...reads.map((read) => read.covers));
-  const slots = reads.flatMap((read) => slotsWithin(covers, read.slots));
-  return goodRead(slots, covers);
+  const slots = reads.flatMap((read) => read.slots);
+  return goodRead(slots, sharedSpans(...reads.map((read) => read.covers)));
 }

@@ -6,10 +6,10 @@
 import { ReadFailure } from '../contract.js';
 import { findOne } from '../reading/names.js';
 import { chooseTenure, enterPostcode, pressControl } from './page.js';
-import { saysNothingIsFree } from './parse.js';
+import { isNoSlotsMessage } from './parse.js';
 
 const hasCards = (view) => view.cards.length > 0;
-const apologises = (view) => saysNothingIsFree(view.notices);
+const apologises = (view) => isNoSlotsMessage(view.notices);
 const isAtProduct = (view) => view.asksForPeople || hasCards(view);
 const isAtProductOrFull = (view) => isAtProduct(view) || apologises(view);
 const isAtSubject = (view) => view.asksAboutHousing || view.proceedControl;
@@ -53,7 +53,7 @@ async function passSearch(visit, product) {
  * @returns {Promise<View>} with the subjects that were passed on the way
  */
 export async function reachLocations(visit, product) {
-  await visit.open(`/afspraak/maken/${encodeURI(product.entry)}`);
+  await visit.openPage(`/afspraak/maken/${encodeURI(product.entry)}`);
   const first = product.entry.startsWith('zoek/')
     ? await passSearch(visit, product)
     : await see(visit, 'the form', isAtProductOrFull);

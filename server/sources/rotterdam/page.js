@@ -52,11 +52,11 @@ export function look() {
 
 /** @param {import('../access/visit.js').Visit} visit */
 export const pressControl = (visit, what, name) =>
-  visit.act(what, (page) => page.locator(`[name=${JSON.stringify(name)}]:visible`).click());
+  visit.runAction(what, (page) => page.locator(`[name=${JSON.stringify(name)}]:visible`).click());
 
 /** Says whether the home is rented or bought, in a list or with radio buttons. */
 export const chooseTenure = (visit, tenure) =>
-  visit.act('answer the housing question', async (page) => {
+  visit.runAction('answer the housing question', async (page) => {
     const field = '[name$=":huurOfKoop:field"]';
     const list = page.locator(`select${field}`);
     // A styled radio button hides behind its label, where a real click cannot reach it.
@@ -65,7 +65,7 @@ export const chooseTenure = (visit, tenure) =>
   });
 
 export const enterPostcode = (visit, postcode) =>
-  visit.act('enter the postcode', async (page) => {
+  visit.runAction('enter the postcode', async (page) => {
     const field = page.locator('[name$=":postcodeContainer:postcode"]:visible');
     await field.fill(postcode);
     await field.blur();

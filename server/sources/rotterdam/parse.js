@@ -27,8 +27,16 @@ const OFFER = /\b(vanaf|from)\b/i;
 const BREAKDOWN =
   /\b(fout|storing|onderhoud|verlopen|mis\b|misgegaan|niet bereikbaar|niet gevonden|bestaat niet)/i;
 
-/** Whether text has the city's wording for "no appointments". */
-export const saysNothingIsFree = (text) => NOTHING_FREE.test(tidy(text)) && !BREAKDOWN.test(text);
+/** @returns {object | undefined} the named groups of the first date and time pattern that matches */
+const matchDateTime = (text) =>
+  MOMENTS.map((pattern) => pattern.exec(tidy(text).toLowerCase())?.groups).find(Boolean);
+
+/**
+ * Whether `text` is the city's wording for "no appointments". Text that also has a date and time is
+ * not: it may be a location list in unrecognised markup.
+ */
+export const isNoSlotsMessage = (text) =>
+  NOTHING_FREE.test(tidy(text)) && !BREAKDOWN.test(text) && !matchDateTime(text);
 
 function dayOf({ nearDay, year, monthName, month = monthNumber(monthName), date }, today) {
   if (nearDay) return addDays(today, DAYS_AHEAD[nearDay]);
@@ -50,9 +58,13 @@ function timeOf({ hour, minute, half }) {
  * @throws {ReadFailure}
  */
 export function parseStatus(status, today) {
-  const text = tidy(status).toLowerCase();
-  if (!OFFER.test(text) && (saysNothingIsFree(text) || WAITING_LIST.test(text))) return null;
-  const moment = MOMENTS.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
-  if (!moment) throw new ReadFailure(`unreadable date ${quote(status)}`);
-  return toSlotStart(dayOf(moment, today), timeOf(moment));
+  const dateTime = matchDateTime(status);
+  const hasOffer = OFFER.test(status);
+  const isWaitingList = WAITING_LIST.test(status);
+  if (!dateTime && !hasOffer && (isWaitingList || isNoSlotsMessage(status))) return null;
+
+  // For example "Geen tijden beschikbaar tot 12 november, 10:00".
+  const isAmbiguous = !hasOffer && (isWaitingList || NOTHING_FREE.test(tidy(status)));
+  if (!dateTime || isAmbiguous) throw new ReadFailure(`unreadable date ${quote(status)}`);
+  return toSlotStart(dayOf(dateTime, today), timeOf(dateTime));
 }

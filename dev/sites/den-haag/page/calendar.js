@@ -60,18 +60,20 @@ function createTimetable({ activity, office, range }) {
   };
 }
 
-export function createCalendar({ firstTime, ...place }) {
-  const timetable = createTimetable(place);
+export function createCalendar({ firstTime, ...source }) {
+  const timetable = createTimetable(source);
   const firstFreeDay = settings.opensOnFirstFree ? firstTime?.slice(0, 10) : undefined;
-  const identifier = settings.unnamedDateField ? `day-${place.office.id}` : 'date-select';
+  const isDisabled = Boolean(settings.disabledWhenFull) && !firstTime;
+  const identifier = settings.unnamedDateField ? `day-${source.office.id}` : 'date-select';
   const message = element('p', { id: 'days-available-message', hidden: true });
   const times = element('select', { id: 'time-select', ariaLabel: 'Tijd' });
   const picker = element('duet-date-picker', {
     identifier,
     localization: DUTCH,
+    disabled: isDisabled,
     value: firstFreeDay ?? '',
-    min: firstFreeDay ?? place.range.minDate.slice(0, 10),
-    max: place.range.maxDate.slice(0, 10),
+    min: firstFreeDay ?? source.range.minDate.slice(0, 10),
+    max: source.range.maxDate.slice(0, 10),
     isDateDisabled: () => true,
   });
 
@@ -81,22 +83,22 @@ export function createCalendar({ firstTime, ...place }) {
   }
 
   async function showMonth(month) {
-    await timetable.load(month);
+    if (!isDisabled) await timetable.load(month);
     picker.isDateDisabled = (date) => timetable.timesOn(isoDay(date)).length === 0;
     message.textContent = `Er zijn geen dagen beschikbaar in ${inDutch(month, { month: 'long' })}.`;
     message.hidden = timetable.hasTimesIn(month);
     showTimes();
   }
 
-  let shown = new Date(`${picker.min.slice(0, 7)}-01T00:00`);
-  showMonth(shown);
+  let visibleMonth = new Date(`${picker.min.slice(0, 7)}-01T00:00`);
+  showMonth(visibleMonth);
 
   // Duet has no event for a change of month.
   new MutationObserver(() => {
     const [month, year] = [...picker.querySelectorAll('select')].map(({ value }) => value);
-    if (!year || isoDay(new Date(year, month)) === isoDay(shown)) return;
-    shown = new Date(year, month);
-    setTimeout(showMonth, settings.delayMs ?? 0, shown);
+    if (!year || isoDay(new Date(year, month)) === isoDay(visibleMonth)) return;
+    visibleMonth = new Date(year, month);
+    setTimeout(showMonth, settings.delayMs ?? 0, visibleMonth);
   }).observe(picker, { subtree: true, characterData: true, childList: true });
 
   picker.addEventListener('duetChange', showTimes);
