@@ -11,30 +11,40 @@ const sitesByName = new Map(
 );
 const siteNames = [...sitesByName.keys()].join(', ');
 
-export const USAGE = `Reads every catalogue entry once, and exits with 1 if any read fails.
+export const USAGE = `Reads every catalogue entry once, within the request budget.
 
 Usage: npm run sources:check -- [options]
 
-  --site <name>    only this site: ${siteNames}
-  --days <number>  how far ahead to look (default ${DEFAULT_DAYS})
-  --save <folder>  keep the raw replies there, for a bug report
-  --help           show this text`;
+  --site <name>       only this site: ${siteNames}
+  --days <number>     how far ahead to look (default ${DEFAULT_DAYS})
+  --save <directory>  write the raw replies there, for a bug report
+  --help              show this text
+
+Exit code: 0 if all reads succeed, 1 if any fails, 2 for an invalid option or setting.`;
+
+const OPTIONS = {
+  site: { type: 'string' },
+  days: { type: 'string', default: String(DEFAULT_DAYS) },
+  save: { type: 'string' },
+  help: { type: 'boolean', short: 'h' },
+};
+
+function parseArguments(args) {
+  try {
+    return parseArgs({ args, options: OPTIONS }).values;
+  } catch (error) {
+    const [summary] = error.message.split(/\.\s/);
+    throw new Error(`${summary}. See npm run sources:check -- --help`);
+  }
+}
 
 /**
  * @param {string[]} args
- * @returns {{ sites: string[], days: number, save?: string, help?: boolean }}
+ * @returns {{ sites: string[], days: number, outputDirectory?: string, help?: boolean }}
  * @throws {Error} with a message for the operator
  */
 export function readOptions(args) {
-  const { values } = parseArgs({
-    args,
-    options: {
-      site: { type: 'string' },
-      days: { type: 'string', default: String(DEFAULT_DAYS) },
-      save: { type: 'string' },
-      help: { type: 'boolean', short: 'h' },
-    },
-  });
+  const values = parseArguments(args);
 
   const site = sitesByName.get(values.site?.toLowerCase().replace(/[_ ]/g, '-'));
   if (values.site !== undefined && !site) {
@@ -42,7 +52,10 @@ export function readOptions(args) {
   }
   const days = Number(values.days);
   if (!Number.isInteger(days) || days < 1 || days > MAX_DAYS) {
-    throw new Error(`--days must be a whole number from 1 to ${MAX_DAYS}.`);
+    throw new Error(`--days must be an integer from 1 to ${MAX_DAYS}, not ${quote(values.days)}.`);
   }
-  return { sites: site ? [site] : Object.keys(SITES), days, save: values.save, help: values.help };
+  if (values.save === '') throw new Error('--save must be a directory path, not "".');
+
+  const sites = site ? [site] : Object.keys(SITES);
+  return { sites, days, outputDirectory: values.save, help: values.help };
 }

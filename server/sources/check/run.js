@@ -46,11 +46,11 @@ function differences(calendar, survey) {
 
 /**
  * @param {ReturnType<import('../index.js').createSources>} sources
- * @param {{ sites: string[], days: number }} options
+ * @param {{ sites: string[], days: number, origins: Record<string, string> }} options
  * @param {(line: string) => void} print
  * @returns {Promise<boolean>} whether everything could be read
  */
-export async function runCheck(sources, { sites, days }, print) {
+export async function runCheck(sources, { sites, days, origins }, print) {
   const calendars = CALENDARS.filter(({ site }) => sites.includes(site));
   const ranges = [{ from: dutchToday(), to: addDays(dutchToday(), days) }];
   const total = String(calendars.flatMap(entriesOf).length);
@@ -58,8 +58,12 @@ export async function runCheck(sources, { sites, days }, print) {
   const surveys = [];
 
   async function readCalendar(calendar) {
-    const watched = locationIdsOf(calendar).map((id) => ({ id, ranges }));
-    const read = await sources.read({ calendar: calendar.id, persons: 1, locations: watched });
+    const queryLocations = locationIdsOf(calendar).map((id) => ({ id, ranges }));
+    const read = await sources.read({
+      calendar: calendar.id,
+      persons: 1,
+      locations: queryLocations,
+    });
     for (const { serviceId, locationId } of entriesOf(calendar)) {
       results.push(read[locationId]);
       const progress = `${String(results.length).padStart(total.length)}/${total}`;
@@ -69,7 +73,7 @@ export async function runCheck(sources, { sites, days }, print) {
   }
 
   for (const site of sites) {
-    print(site);
+    print(`${site} (${origins[site]})`);
     const notes = [];
     for (const calendar of calendars.filter((each) => each.site === site)) {
       await readCalendar(calendar);
@@ -80,9 +84,11 @@ export async function runCheck(sources, { sites, days }, print) {
     print('');
   }
 
-  const failed = results.filter(({ failure }) => failure).length;
-  const empty = results.filter(({ slots }) => slots?.length === 0).length;
-  const lists = surveys.some(({ failure }) => failure) ? "; a site's lists were unreadable" : '';
-  print(`${results.length - failed - empty} ok, ${empty} empty, ${failed} failed${lists}`);
-  return failed === 0 && !lists;
+  const failedCount = results.filter(({ failure }) => failure).length;
+  const emptyCount = results.filter(({ slots }) => slots?.length === 0).length;
+  const okCount = results.length - failedCount - emptyCount;
+  const hasSurveyFailure = surveys.some(({ failure }) => failure);
+  const suffix = hasSurveyFailure ? "; a site's list of services or locations was unreadable" : '';
+  print(`${okCount} ok, ${emptyCount} empty, ${failedCount} failed${suffix}`);
+  return failedCount === 0 && !hasSurveyFailure;
 }

@@ -7,16 +7,20 @@ import { join } from 'node:path';
  * `index.tsv` gives each file's status and address.
  * @returns {(reply: import('../sites.js').RawReply) => void}
  */
-export function saveRepliesIn(folder) {
-  const index = join(folder, 'index.tsv');
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(index, 'file\tstatus\turl\n');
-  let count = 0;
+export function createReplyWriter(outputDirectory) {
+  const indexPath = join(outputDirectory, 'index.tsv');
+  try {
+    mkdirSync(outputDirectory, { recursive: true });
+    writeFileSync(indexPath, 'file\tstatus\turl\n');
+  } catch (error) {
+    throw new Error(`--save cannot write to "${outputDirectory}" (${error.code}).`);
+  }
+  let replyCount = 0;
 
   return ({ site, url, status, body }) => {
-    count += 1;
-    const file = `${String(count).padStart(4, '0')}-${site.toLowerCase()}.txt`;
-    writeFileSync(join(folder, file), body);
-    appendFileSync(index, `${file}\t${status}\t${url}\n`);
+    replyCount += 1;
+    const fileName = `${String(replyCount).padStart(4, '0')}-${site.toLowerCase()}.txt`;
+    writeFileSync(join(outputDirectory, fileName), body);
+    appendFileSync(indexPath, `${fileName}\t${status}\t${url}\n`);
   };
 }
