@@ -16,7 +16,7 @@
  */
 import { createHash } from 'node:crypto';
 import { RENEWAL_GRACE_DAYS } from '../../domain/plans.js';
-import { all, one } from './pool.js';
+import { all, one, prepareStatement } from './pool.js';
 
 const DEVICE = `id, plan, push_token AS "pushToken", locale, reported_plan AS "reportedPlan",
   plan_expires_at AS "planExpiresAt", plan_renews AS "planRenews",
@@ -27,11 +27,10 @@ const DEVICE = `id, plan, push_token AS "pushToken", locale, reported_plan AS "r
 export const hashInstallId = (installId) =>
   createHash('sha256').update(installId.toLowerCase()).digest();
 
+const FIND_DEVICE = prepareStatement(`SELECT ${DEVICE} FROM devices WHERE install_hash = $1`);
+
 /** @returns {Promise<Device | undefined>} */
-export const findDevice = (db, installId) =>
-  one(db, { name: 'find device', text: `SELECT ${DEVICE} FROM devices WHERE install_hash = $1` }, [
-    hashInstallId(installId),
-  ]);
+export const findDevice = (db, installId) => one(db, FIND_DEVICE, [hashInstallId(installId)]);
 
 /** @returns {Promise<Device>} */
 export const addDevice = (db, installId) =>
@@ -42,12 +41,14 @@ export const addDevice = (db, installId) =>
     [hashInstallId(installId)],
   );
 
+const LOCK_DEVICE = prepareStatement(`
+  SELECT ${DEVICE} FROM devices WHERE id = $1 FOR NO KEY UPDATE`);
+
 /**
- * Lines up the changes to one device. Checks can still add rows that refer to it.
+ * Serialises changes to one device. The lock mode still lets checks insert rows that reference it.
  * @returns {Promise<Device | undefined>}
  */
-export const lockDevice = (db, id) =>
-  one(db, `SELECT ${DEVICE} FROM devices WHERE id = $1 FOR NO KEY UPDATE`, [id]);
+export const lockDevice = (db, id) => one(db, LOCK_DEVICE, [id]);
 
 /** Takes a token from any other install. Both are locked in one order, as two may swap tokens. */
 export async function freeToken(db, token, installId) {

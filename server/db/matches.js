@@ -1,4 +1,5 @@
 /** Matching: which slots fit which monitors, and whom to tell. */
+import { prepareStatement } from './pool.js';
 
 /** Up to this many new slots each get an alert. More get one between them. */
 const MOST_SINGLE_ALERTS = 3;
@@ -116,17 +117,16 @@ export async function matchSlots(db, feed, plan, { locationIds, changes, seconds
   return rowCount;
 }
 
-/** Drops the matches that an edit has ruled out. */
-export const trimMatches = (db, monitorId) =>
-  db.query(
-    `UPDATE matches SET slots = matches.slots * (
-       SELECT coalesce(range_agg(run_of(number)), '{}') FROM slots
-       WHERE feed_id = monitors.feed_id AND location_id = ANY (location_ids)
-         AND starts_at >= date_from AND starts_at < date_to + 1
-         AND suits(starts_at, coalesce(time_from, '00:00'), coalesce(time_to, '24:00'), weekdays))
-     FROM monitors WHERE id = $1 AND monitor_id = $1`,
-    [monitorId],
-  );
+const TRIM_MATCHES = prepareStatement(`
+  UPDATE matches SET slots = matches.slots * (
+    SELECT coalesce(range_agg(run_of(number)), '{}') FROM slots
+    WHERE feed_id = monitors.feed_id AND location_id = ANY (location_ids)
+      AND starts_at >= date_from AND starts_at < date_to + 1
+      AND suits(starts_at, coalesce(time_from, '00:00'), coalesce(time_to, '24:00'), weekdays))
+  FROM monitors WHERE id = $1 AND monitor_id = $1`);
+
+/** Removes the matches of `monitorId` that its current filters exclude. */
+export const trimMatches = (db, monitorId) => db.query(TRIM_MATCHES, [monitorId]);
 
 export const deleteMatches = (db, monitorId) =>
   db.query('DELETE FROM matches WHERE monitor_id = $1', [monitorId]);

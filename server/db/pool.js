@@ -1,4 +1,5 @@
 /** Connections to PostgreSQL. */
+import { hash } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
@@ -61,6 +62,14 @@ export async function transaction(pool, work) {
     throw error;
   }
 }
+
+/**
+ * Wraps SQL as a prepared statement, which each connection parses once. Use it for key lookups on
+ * the API's paths, where parsing and planning take longer than execution.
+ * @param {string} text
+ * @returns {pg.QueryConfig}
+ */
+export const prepareStatement = (text) => ({ name: hash('sha1', text), text });
 
 /** The rows of a statement. */
 export const all = async (db, statement, values) => (await db.query(statement, values)).rows;

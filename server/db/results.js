@@ -1,7 +1,7 @@
 /** What monitors have found. It is worked out when asked, so that a quiet check writes nothing. */
 import { MAX_MATCHES } from '../../domain/limits.js';
 import { SETTINGS } from './monitors.js';
-import { all } from './pool.js';
+import { all, prepareStatement } from './pool.js';
 
 const NOW = '(SELECT dutch_clock())';
 
@@ -58,7 +58,7 @@ const MATCHES = `
     LIMIT ${MAX_MATCHES}
   ) slot`;
 
-const RESULTS = `
+const RESULTS = prepareStatement(`
   WITH pushed AS (
     SELECT coalesce(range_agg(slots), '{}') AS slots FROM alerted WHERE device_id = $1 AND pushed
   )
@@ -72,8 +72,8 @@ const RESULTS = `
     coalesce((${MATCHES}), '[]') AS matches
   FROM monitors JOIN feeds ON feeds.id = feed_id
   WHERE device_id = $1 AND ($2::uuid IS NULL OR monitors.id = $2)
-  ORDER BY created_at, monitors.id`;
+  ORDER BY created_at, monitors.id`);
 
-/** A device's monitors with their results, oldest first; or just one of them. */
+/** Lists a device's monitors with their results, oldest first. `monitorId` selects a single one. */
 export const listResults = (db, deviceId, monitorId = null) =>
-  all(db, { name: 'list results', text: RESULTS }, [deviceId, monitorId]);
+  all(db, RESULTS, [deviceId, monitorId]);

@@ -1,32 +1,30 @@
 /** Running monitors, location by location, as checks see them. */
-import { all, one } from './pool.js';
+import { all, one, prepareStatement } from './pool.js';
 
-/** Takes monitors out of the checks, and remembers when they were last checked. */
-export async function unwatch(db, monitorIds) {
-  await db.query(
-    `WITH removed AS (DELETE FROM watches WHERE monitor_id = ANY ($1))
-     UPDATE monitors SET last_checked_at = checked.at
-     FROM (SELECT monitor_id, max(checked_at) AS at FROM checked_watches
-           WHERE monitor_id = ANY ($1) GROUP BY monitor_id) checked
-     WHERE id = ANY ($1) AND id = monitor_id`,
-    [monitorIds],
-  );
-}
+const DELETE_WATCHES = prepareStatement(`
+  WITH deleted AS (DELETE FROM watches WHERE monitor_id = ANY ($1))
+  UPDATE monitors SET last_checked_at = checked.at
+  FROM (SELECT monitor_id, max(checked_at) AS at FROM checked_watches
+        WHERE monitor_id = ANY ($1) GROUP BY monitor_id) checked
+  WHERE id = ANY ($1) AND id = monitor_id`);
 
-/** Has those of the monitors that are running checked as they now stand, starting at once. */
-export async function rewatch(db, monitorIds) {
-  await unwatch(db, monitorIds);
-  await db.query(
-    `INSERT INTO watches (monitor_id, device_id, feed_id, plan, location_id,
-                          date_from, date_to, time_from, time_to, weekdays)
-     SELECT monitors.id, device_id, feed_id, plan, unnest(location_ids),
-            -- Ranges that have begun all start alike, which leaves checks fewer to tell apart.
-            CASE WHEN date_from > dutch_today() THEN date_from ELSE '-infinity' END, date_to,
-            coalesce(time_from, '00:00'), coalesce(time_to, '24:00'), weekdays
-     FROM monitors JOIN devices ON devices.id = device_id
-     WHERE monitors.id = ANY ($1) AND active AND date_to >= dutch_today()`,
-    [monitorIds],
-  );
+const INSERT_WATCHES = prepareStatement(`
+  INSERT INTO watches (monitor_id, device_id, feed_id, plan, location_id,
+                       date_from, date_to, time_from, time_to, weekdays)
+  SELECT monitors.id, device_id, feed_id, plan, unnest(location_ids),
+         -- Normalising past start dates leaves fewer distinct ranges for matching to evaluate.
+         CASE WHEN date_from > dutch_today() THEN date_from ELSE '-infinity' END, date_to,
+         coalesce(time_from, '00:00'), coalesce(time_to, '24:00'), weekdays
+  FROM monitors JOIN devices ON devices.id = device_id
+  WHERE monitors.id = ANY ($1) AND active AND date_to >= dutch_today()`);
+
+/** Deletes the watches of `monitorIds`, and copies their last check time to `monitors`. */
+export const deleteWatches = (db, monitorIds) => db.query(DELETE_WATCHES, [monitorIds]);
+
+/** Recreates the watches of the running monitors in `monitorIds`, which triggers a first check. */
+export async function replaceWatches(db, monitorIds) {
+  await deleteWatches(db, monitorIds);
+  await db.query(INSERT_WATCHES, [monitorIds]);
 }
 
 /**

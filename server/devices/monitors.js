@@ -4,7 +4,7 @@ import { exceedsPlan } from '../../domain/plans.js';
 import { shareCalendars } from '../db/locks.js';
 import { deleteMatches, trimMatches } from '../db/matches.js';
 import { deleteMonitor, isTaken, listMonitors, upsertMonitor } from '../db/monitors.js';
-import { rewatch } from '../db/watches.js';
+import { replaceWatches } from '../db/watches.js';
 import { Refusal } from '../refusal.js';
 import { calendarOf } from '../sources/index.js';
 import { changeDevice } from './registration.js';
@@ -73,7 +73,7 @@ export const saveMonitor = (pool, caller, settings) =>
     else if (stored && differ(stored, monitor, SEARCH)) await trimMatches(db, monitor.id);
 
     if (differ(stored, monitor, SEARCH) || stored.active !== state.active) {
-      await rewatch(db, [monitor.id]);
+      await replaceWatches(db, [monitor.id]);
     }
   });
 

@@ -4,7 +4,7 @@ import { shareCalendars } from '../db/locks.js';
 import { listMonitors, pauseBeyondFree, resumeLapsed } from '../db/monitors.js';
 import { queueNotice } from '../db/outbox.js';
 import { transaction } from '../db/pool.js';
-import { findJustExpired, rewatch, unwatch } from '../db/watches.js';
+import { deleteWatches, findJustExpired, replaceWatches } from '../db/watches.js';
 
 const DEVICES_PER_ROUND = 500;
 
@@ -33,13 +33,13 @@ export async function settle(db, device, { checkAnew = false } = {}) {
   const monitorIds = await holdMonitors(db, device);
 
   for (const monitorId of await findJustExpired(db, device.id)) {
-    await unwatch(db, [monitorId]);
+    await deleteWatches(db, [monitorId]);
     await queueNotice(db, device.id, 'expired', monitorId);
   }
 
   const planChanges = device.duePlan !== device.plan;
   if (planChanges) await changePlan(db, device);
-  if (planChanges || checkAnew) await rewatch(db, monitorIds);
+  if (planChanges || checkAnew) await replaceWatches(db, monitorIds);
 }
 
 export const settleDevice = (pool, deviceId) =>

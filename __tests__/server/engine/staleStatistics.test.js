@@ -3,7 +3,7 @@ import { matchSlots } from '../../../server/db/matches.js';
 import { claimDuePushes } from '../../../server/db/outbox.js';
 import { all, one, transaction } from '../../../server/db/pool.js';
 import { loadSendablePushes } from '../../../server/db/pushDetails.js';
-import { rewatch } from '../../../server/db/watches.js';
+import { replaceWatches } from '../../../server/db/watches.js';
 import { setUpWorld } from '../support/world.js';
 
 const DEVICE_COUNT = 2000;
@@ -51,7 +51,7 @@ beforeEach(async () => {
 
   const clones = await all(fixture.db, CLONE_MONITOR, [DEVICE_COUNT]);
   const cloneIds = clones.map(({ id }) => id);
-  await rewatch(fixture.db, cloneIds);
+  await replaceWatches(fixture.db, cloneIds);
   await fixture.db.query('ANALYZE devices, monitors, watches');
 });
 
