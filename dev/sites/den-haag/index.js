@@ -55,6 +55,8 @@ function createRouter(context) {
   );
   router.use('/scripts', express.static(PAGE_SCRIPTS));
   router.use(API_PATH, createApiRouter(context));
+  // The page has an image so that tests can assert that the reader does not request it.
+  router.get('/logo.png', (req, res) => res.sendStatus(204));
 
   router.get('/', (req, res) => {
     const host = variant().apiElsewhere ? `http://localhost:${req.socket.localPort}` : '';
