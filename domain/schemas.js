@@ -43,6 +43,15 @@ const windowEnd = (otherEnd) =>
     test: (time, { parent }) => !isAbsent(time) || isAbsent(parent[otherEnd]),
   });
 
+/** With `context.today`, as in the form, the days before today do not count. */
+function hasWeekdayInRange(weekdays, { parent, options }) {
+  if (!Array.isArray(weekdays) || !hasRange(parent)) return true;
+  const today = options.context?.today;
+  const firstDay = today && today > parent.dateFrom ? today : parent.dateFrom;
+  const isEmptyRange = parent.dateTo < firstDay;
+  return isEmptyRange || firstDayOn(weekdays, firstDay, parent.dateTo) !== undefined;
+}
+
 /** The settings that a person chooses. A past range is valid: it is simply expired. */
 const settingsSchema = yup.object({
   serviceId: field('invalid.service', (id) => findService(id) !== undefined),
@@ -75,11 +84,7 @@ const settingsSchema = yup.object({
     (weekdays) => isListFrom(ALL_WEEKDAYS, weekdays) && weekdays.length > 0,
   ).test({
     message: 'invalid.weekdaysOutsideRange',
-    test: (weekdays, { parent }) =>
-      !Array.isArray(weekdays) ||
-      !hasRange(parent) ||
-      parent.dateTo < parent.dateFrom ||
-      firstDayOn(weekdays, parent.dateFrom, parent.dateTo) !== undefined,
+    test: hasWeekdayInRange,
   }),
 });
 

@@ -32,6 +32,13 @@ test.each([
   expect(validateForm({ dateTo })).toEqual(expected);
 });
 
+test.each([
+  ['today', [1], {}],
+  ['only yesterday', [7], { weekdays: 'invalid.weekdaysOutsideRange' }],
+])('weekdays must occur in what remains of the range: %s', (_, weekdays, expected) => {
+  expect(validateForm({ dateFrom: YESTERDAY, weekdays }, YESTERDAY)).toEqual(expected);
+});
+
 test('every invalid field is reported at once', () => {
   expect(validateForm({ locationIds: [], dateTo: YESTERDAY, timeFrom: '09:00' })).toEqual({
     locationIds: 'invalid.noLocation',
