@@ -27,7 +27,13 @@ test('two party sizes that see one slot at once give one alert', async () => {
   await world.start();
   const { phone } = await world.watcher({}, PRO);
   await phone.save({ persons: 2 });
-  await duringCheck(() => world.untilWaiting(2));
+  const releaseInserts = await world.stall('INSERT ON outbox');
+
+  world.publish(SLOT, { persons: 2 });
+  await world.untilWaiting(2);
+  releaseInserts();
+  await world.afterChecks(3);
+
   expect(phone.alerted()).toEqual([SLOT]);
 });
 
