@@ -11,8 +11,8 @@ export const QUICK_RANGES = {
 
 export const WINDOWS = {
   anyTime: { timeFrom: null, timeTo: null },
-  outsideWork: { timeFrom: '17:00', timeTo: '09:00' },
   custom: { timeFrom: '08:00', timeTo: '12:00' },
+  outsideWork: { timeFrom: '17:00', timeTo: '09:00' },
 };
 
 /** The key in `WINDOWS` that a window shows as. */

@@ -39,8 +39,9 @@ function getAvailability(match, monitor, context) {
 }
 
 /**
- * Splits the matches for the detail screen. `lead` is the tapped alert's match, built from `slot`
- * when the monitor does not list it, and without an alert the earliest match.
+ * Splits the matches for the detail screen. The tapped alert's match, built from `slot` when the
+ * monitor does not list it, is `lead`, or `goneAlert` if it has gone. `lead` then falls back to the
+ * earliest match.
  * @param {object} monitor
  * @param {{ matchId?: string, slot?: { location: string, slotStart: string } }} alert
  * @param {{ now: number, today: string, isStale: boolean }} context
@@ -51,12 +52,14 @@ export function splitMatches(monitor, { matchId, slot }, context) {
     availability: getAvailability(match, monitor, context),
     isAlerted: match.id === matchId,
   });
-  const lead =
-    monitor.matches.find(({ id }) => id === matchId) ??
-    (slot && { ...slot, id: matchId }) ??
-    findEarliestMatch(monitor, context);
+  const alerted =
+    monitor.matches.find(({ id }) => id === matchId) ?? (slot && { ...slot, id: matchId });
+  const isAlertGone = alerted && getAvailability(alerted, monitor, context) === 'gone';
+  const lead = alerted && !isAlertGone ? alerted : findEarliestMatch(monitor, context);
+  const others = monitor.matches.filter((match) => match !== alerted && match !== lead);
   return {
+    goneAlert: isAlertGone ? alerted : undefined,
     lead: lead && addDisplayFields(lead),
-    others: monitor.matches.filter((match) => match !== lead).map(addDisplayFields),
+    others: others.map(addDisplayFields),
   };
 }

@@ -33,13 +33,20 @@ export default function useMonitorDetail() {
   const monitor = storedMonitor && closePastMatches(storedMonitor, now);
   const heartbeat = monitor && getHeartbeat(monitor);
   const slots = monitor && splitMatches(monitor, alert, { now, today, isStale: heartbeat.isStale });
-  const defaultBookedDay = slots?.lead ? slotDay(slots.lead.slotStart) : monitor?.dateTo;
+  const displayedSlot = slots?.lead ?? slots?.goneAlert;
+  const defaultBookedDay = displayedSlot ? slotDay(displayedSlot.slotStart) : monitor?.dateTo;
   const booking = useBooking(monitor, defaultBookedDay, today);
 
   if (!monitor) return { toMonitors: navigation.popToTop };
 
   const nearest = monitor.nearestOutsideDate;
   const widerRange = nearest && rangeIncluding(monitor, nearest, today);
+
+  function openEditForm() {
+    // The alert's slot may not match the edited service or party size.
+    navigation.replaceParams({ monitorId });
+    navigation.navigate('MonitorForm', { monitorId });
+  }
 
   function deleteMonitor() {
     navigation.popToTop();
@@ -66,7 +73,7 @@ export default function useMonitorDetail() {
       onBooked: booking.booked,
       onPause: () => change(monitor, { active: false }),
       onResume: () => change(monitor, { active: true }),
-      onEdit: () => navigation.navigate('MonitorForm', { monitorId }),
+      onEdit: openEditForm,
       onDelete: () => sheet.open('delete'),
     },
     deleteSheet: {

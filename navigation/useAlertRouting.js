@@ -24,7 +24,7 @@ function buildToast({ kind, slot }, monitor, { t, say }) {
     return { title: t(`alerts.${kind}.title`), message: t(`alerts.${kind}.message`) };
   }
   return {
-    tone: 'lime',
+    tone: 'charcoal',
     title: t('push.slot.title', { service: slot.service, count: monitor?.persons ?? 1 }),
     message: `${slot.location}, ${say.slot(slot.slotStart)}`,
   };

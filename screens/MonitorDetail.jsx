@@ -9,6 +9,7 @@ import Section from '../components/common/Section';
 import ConnectionBanner from '../components/monitor/ConnectionBanner';
 import BookedPrompt from '../components/MonitorDetail/BookedPrompt';
 import BookedSheet from '../components/MonitorDetail/BookedSheet';
+import GoneSlot from '../components/MonitorDetail/GoneSlot';
 import LeadSlot from '../components/MonitorDetail/LeadSlot';
 import MatchList from '../components/MonitorDetail/MatchList';
 import MonitorActions from '../components/MonitorDetail/MonitorActions';
@@ -36,6 +37,7 @@ export default function MonitorDetail() {
       }
     >
       <ScrollBody refresh={detail.refresh}>
+        {slots.goneAlert && <GoneSlot slot={slots.goneAlert} />}
         {slots.lead && <LeadSlot slot={slots.lead} {...site} />}
         {detail.connectionError && <ConnectionBanner error={detail.connectionError} />}
         <StatusCard

@@ -107,8 +107,6 @@ describe('splitMatches', () => {
 
   it.each([
     ['open', 'a confirmed match', {}],
-    ['gone', 'a closed match', { matches: [{ ...match, open: false }] }],
-    ['gone', 'a past slot', { matches: [{ ...match, slotStart: '2027-03-01T10:00:00+01:00' }] }],
     ['unchecked', 'a paused monitor', { active: false }],
     ['unchecked', 'a degraded location', { degradedLocationIds: [match.locationId] }],
   ])('sets availability to %s for %s', (expected, _, overrides) => {
@@ -120,6 +118,14 @@ describe('splitMatches', () => {
     const monitor = buildMonitor({ matches: [match] });
     const { lead } = splitMatches(monitor, alert, { ...context, isStale: true });
     expect(lead.availability).toBe('unchecked');
+  });
+
+  it.each([
+    ['closed', { ...match, open: false }],
+    ['in the past', { ...match, slotStart: '2027-03-01T10:00:00+01:00' }],
+  ])('returns an alerted match that is %s as goneAlert', (_, goneMatch) => {
+    const slots = splitMatches(buildMonitor({ matches: [goneMatch] }), alert, context);
+    expect(slots).toEqual({ goneAlert: goneMatch, lead: undefined, others: [] });
   });
 
   it('excludes the lead match from others', () => {

@@ -11,7 +11,6 @@ import SiteGuide from './SiteGuide';
 const LOOKS = {
   open: { tone: 'lime', buttonTone: 'charcoal', badge: { tone: 'charcoal' } },
   unchecked: { buttonTone: 'filled' },
-  gone: { buttonTone: 'tinted' },
 };
 
 export default function LeadSlot({ monitor, slot, onOpen, onOpenInBrowser }) {

@@ -1,18 +1,13 @@
-/** What can be done with a monitor. For one that has stopped, the way to start it stands out. */
-import { StyleSheet } from 'react-native';
-import { statusOf } from '../../domain/status';
+/** A monitor's actions. A paused or expired monitor has a filled button that restarts it. */
+import { isRunning, statusOf } from '../../domain/status';
 import useSentences from '../../hooks/useSentences';
 import Button from '../common/Button';
-import Wrap from '../common/Wrap';
+import Grid from '../common/Grid';
 
-const WHILE_RUNNING = ['booked', 'pause', 'edit', 'delete'];
-
-const ACTIONS_BY_STATUS = {
-  searching: WHILE_RUNNING,
-  found: WHILE_RUNNING,
-  paused: ['resume', 'edit', 'delete'],
-  expired: ['extend', 'edit', 'delete'],
-};
+function SecondaryAction({ name, ...props }) {
+  const { t } = useSentences();
+  return <Button small tone="plain" label={t(`detail.actions.${name}`)} {...props} />;
+}
 
 export default function MonitorActions({
   monitor,
@@ -24,33 +19,23 @@ export default function MonitorActions({
   onDelete,
 }) {
   const { t } = useSentences();
-  const main = { tone: 'filled', small: false, style: styles.whole };
-  const buttons = {
-    booked: { icon: 'checkmark-done', onPress: onBooked },
-    pause: { icon: 'pause', onPress: onPause },
-    resume: { ...main, icon: 'play', onPress: onResume },
-    extend: { ...main, icon: 'calendar-outline', onPress: onEdit },
-    edit: { icon: 'create-outline', onPress: onEdit },
-    delete: { icon: 'trash-outline', onPress: onDelete },
-  };
+  const status = statusOf(monitor, today);
+  const canStop = isRunning(monitor, today);
 
   return (
-    <Wrap>
-      {ACTIONS_BY_STATUS[statusOf(monitor, today)].map((name) => (
-        <Button
-          key={name}
-          tone="plain"
-          small
-          label={t(`detail.actions.${name}`)}
-          style={styles.half}
-          {...buttons[name]}
-        />
-      ))}
-    </Wrap>
+    <>
+      {status === 'paused' && (
+        <Button icon="play" label={t('detail.actions.resume')} onPress={onResume} />
+      )}
+      {status === 'expired' && (
+        <Button icon="calendar-outline" label={t('detail.actions.extend')} onPress={onEdit} />
+      )}
+      <Grid columnCount={2}>
+        {canStop && <SecondaryAction name="booked" icon="checkmark-done" onPress={onBooked} />}
+        {canStop && <SecondaryAction name="pause" icon="pause" onPress={onPause} />}
+        <SecondaryAction name="edit" icon="create-outline" onPress={onEdit} />
+        <SecondaryAction name="delete" icon="trash-outline" onPress={onDelete} />
+      </Grid>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, minWidth: '48.5%' },
-  whole: { width: '100%' },
-});

@@ -6,42 +6,41 @@ import { toggled } from '../../domain/draft';
 import useSentences from '../../hooks/useSentences';
 import Chip from '../common/Chip';
 import FieldError from '../common/FieldError';
+import Grid from '../common/Grid';
 import Section from '../common/Section';
-import Wrap from '../common/Wrap';
 
 export default function WeekdayChips({ draft, errors, onChange }) {
   const { t } = useSentences();
   const isEveryDay = draft.weekdays.length === ALL_WEEKDAYS.length;
-  const singledOut = isEveryDay ? [] : draft.weekdays;
-  const choose = (days) => onChange({ weekdays: days.length > 0 ? days : ALL_WEEKDAYS });
+  const selectedDays = isEveryDay ? [] : draft.weekdays;
+  const selectDays = (days) => onChange({ weekdays: days.length > 0 ? days : ALL_WEEKDAYS });
 
   return (
     <Section title={t('form.weekdays')}>
-      <Wrap>
+      <Grid columnCount={4}>
         <Chip
           role="checkbox"
-          style={styles.cell}
+          style={styles.chip}
           label={t('form.any')}
           spokenLabel={t('form.anyDay')}
           checked={isEveryDay}
-          onPress={() => choose([])}
+          onPress={() => selectDays([])}
         />
         {ALL_WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
             role="checkbox"
-            style={styles.cell}
+            style={styles.chip}
             label={t(`weekdays.short.${weekday}`)}
             spokenLabel={t(`weekdays.long.${weekday}`)}
-            checked={singledOut.includes(weekday)}
-            onPress={() => choose(toggled(ALL_WEEKDAYS, singledOut, weekday))}
+            checked={selectedDays.includes(weekday)}
+            onPress={() => selectDays(toggled(ALL_WEEKDAYS, selectedDays, weekday))}
           />
         ))}
-      </Wrap>
+      </Grid>
       <FieldError error={errors.weekdays} />
     </Section>
   );
 }
 
-// Four to a row at one width, so that ticking a day does not move the next from under the thumb.
-const styles = StyleSheet.create({ cell: { minWidth: '22.5%', paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({ chip: { paddingHorizontal: SPACE.xs } });

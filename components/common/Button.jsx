@@ -32,7 +32,12 @@ export default function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors.tones[tone].ink} />}
       {icon && !busy && <Icon name={icon} size={small ? 'sm' : 'md'} tone={tone} />}
-      <Text variant={small ? 'label' : 'strong'} tone={tone} centered>
+      <Text
+        variant={small ? 'label' : 'strong'}
+        tone={tone}
+        centered
+        style={bare && !icon && styles.link}
+      >
         {label}
       </Text>
     </Touchable>
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.md,
     borderWidth: 1,
   },
+  link: { textDecorationLine: 'underline' },
   large: { minHeight: 52 },
 });

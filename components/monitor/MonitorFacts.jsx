@@ -10,7 +10,7 @@ export default function MonitorFacts({ monitor, full = false }) {
   return (
     <Lines>
       <Fact icon="location-outline">
-        {full ? say.locationList(locationIds) : say.locations(locationIds)}
+        {full ? locationIds.map(say.location).join('\n') : say.locations(locationIds)}
       </Fact>
       <Fact icon="calendar-clear-outline">{say.range(monitor)}</Fact>
       {(full || weekdays.length < ALL_WEEKDAYS.length) && (

@@ -14,6 +14,8 @@ const LOOKS = {
   otherTimes: { icon: 'time-outline' },
 };
 
+const preventWrapping = (text) => text.replace(/ /g, '\u00a0');
+
 function getNoteText(note, monitor, today, { t, say }) {
   const getTitle = (values) => t(`monitor.notes.${note}`, values);
   switch (note) {
@@ -27,7 +29,9 @@ function getNoteText(note, monitor, today, { t, say }) {
     case 'hiddenTimes':
       return { title: getTitle(), message: t('monitor.earliestOnly') };
     case 'nearest':
-      return { title: getTitle({ day: say.day(monitor.nearestOutsideDate, today) }) };
+      return {
+        title: getTitle({ day: preventWrapping(say.day(monitor.nearestOutsideDate, today)) }),
+      };
     case 'otherTimes':
       return { title: getTitle({ count: monitor.otherSlotCount }) };
     default:

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { findService } from '../../../domain/catalogue';
 import { buildAlertPayload, buildMatch, buildMonitor } from '../fixtures/apiData';
 import { fakePhone } from '../support/fakePhone';
-import { expectText, pressControl, runAction } from '../support/interactions';
+import { expectNoText, expectText, pressControl, runAction } from '../support/interactions';
 import { openEditForm } from '../support/openDetail';
 import { renderApp } from '../support/renderApp';
 
@@ -114,6 +114,22 @@ describe('a tapped alert', () => {
   it('is rendered from its payload when the monitor does not list the match', async () => {
     await renderApp({ monitors: [monitorWithoutMatches], beforeLaunch: tapAlert });
     expect(getAlertedSlot()).toHaveTextContent(/Not confirmed.*29 Mar 2027.*11:15.*IND Amsterdam/);
+  });
+
+  it('is followed by the earliest open slot when its own slot has gone', async () => {
+    const matches = [buildMatch(), { ...match, open: false }];
+    await renderApp({ monitors: [{ ...monitor, matches }], beforeLaunch: tapAlert });
+    expect(getAlertedSlot()).toHaveTextContent(/Gone.*Mon 29 Mar 2027/);
+    expect(screen.getByLabelText('Earliest slot')).toHaveTextContent(/Open.*Mon 15 Mar 2027/);
+  });
+
+  it('is no longer shown after an edit', async () => {
+    await renderApp({ monitors: [monitorWithoutMatches], beforeLaunch: tapAlert });
+    await pressControl('Edit');
+    await pressControl('More people');
+    await pressControl('Save');
+    expectText('Searching');
+    expectNoText('From your alert');
   });
 
   it('opens the booking URL from the catalogue, not from its payload', async () => {
