@@ -59,6 +59,10 @@
   margin-right: auto;
 }
 
+.row > button {
+  flex-shrink: 0;
+}
+
 .heading button {
   margin: -10px -8px -10px auto;
 }

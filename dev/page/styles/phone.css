@@ -107,6 +107,10 @@ iframe {
   overflow-wrap: anywhere;
 }
 
+.browser .muted {
+  white-space: nowrap;
+}
+
 .browser iframe {
   width: 100%;
   height: 100%;
