@@ -37,5 +37,7 @@ for (const { serviceId, locationId, locationName, bookingHost } of CITIES) {
     await expectAlertedSlot(app, slot);
     await pressButton(app, 'Open booking site');
     await expect(panel.phone.getByRole('dialog')).toContainText(bookingHost);
+    const openSlotList = panel.bookingSite.getByRole('complementary');
+    await expect(openSlotList).toContainText(`${slot.day} at ${slot.time}, ${locationName}`);
   });
 }

@@ -11,7 +11,7 @@ import { panelOf } from './support/panel.js';
 
 const WELCOME = 'Know when a slot opens';
 
-const monitorsOnServer = async ({ pool }) => (await pool.query('SELECT * FROM monitors')).rows;
+const listMonitorRows = async ({ pool }) => (await pool.query('SELECT * FROM monitors')).rows;
 
 test('offline, the app notices, its calls fail and alerts wait', async ({ app, panel, stack }) => {
   await createFirstMonitor(app, panel);
@@ -23,30 +23,38 @@ test('offline, the app notices, its calls fail and alerts wait', async ({ app, p
   await panel.publishMatchingSlot();
   await expect.poll(() => stack.relay.messages).toHaveLength(1);
   await expect(panel.alerts).toHaveCount(0);
-  expect(await monitorsOnServer(stack)).toMatchObject([{ active: true }]);
+  expect(await listMonitorRows(stack)).toMatchObject([{ active: true }]);
 
   await panel.setConnection('Online');
   await expect(panel.alerts).toHaveCount(1);
-  await expect.poll(() => monitorsOnServer(stack)).toMatchObject([{ active: false }]);
+  await expect.poll(() => listMonitorRows(stack)).toMatchObject([{ active: false }]);
 });
 
-test('the phone survives a reload, but not a reset', async ({ app, panel, page, stack }) => {
-  await createFirstMonitor(app, panel);
-  await buyPro(app);
-  await panel.publishMatchingSlot();
-  await expect(panel.alerts).toHaveCount(1);
+test.describe('a phone with Pro, a monitor and an alert', () => {
+  test.beforeEach(async ({ app, panel }) => {
+    await createFirstMonitor(app, panel);
+    await buyPro(app);
+    await panel.publishMatchingSlot();
+    await expect(panel.alerts).toHaveCount(1);
+  });
 
-  await page.reload();
-  await expect(app.getByRole('button', { name: 'Pro plan' })).toBeVisible();
-  await panel.publishMatchingSlot();
-  await expect(panel.alerts).toHaveCount(2);
-  expect(stack.relay.messages[1].token).toBe(stack.relay.messages[0].token);
+  test('keeps its state across a page reload', async ({ app, panel, page, stack }) => {
+    await page.reload();
 
-  await panel.reset();
-  await finishOnboarding(app, panel);
-  await expect(app.getByRole('button', { name: 'Free plan' })).toBeVisible();
-  await expect(panel.alerts).toHaveCount(0);
-  expect(await monitorsOnServer(stack)).toEqual([]);
+    await expect(app.getByRole('button', { name: 'Pro plan' })).toBeVisible();
+    await panel.publishMatchingSlot();
+    await expect(panel.alerts).toHaveCount(2);
+    expect(stack.relay.messages[1].token).toBe(stack.relay.messages[0].token);
+  });
+
+  test('is a fresh install after a reset', async ({ app, panel, stack }) => {
+    await panel.reset();
+
+    await finishOnboarding(app, panel);
+    await expect(app.getByRole('button', { name: 'Free plan' })).toBeVisible();
+    await expect(panel.alerts).toHaveCount(0);
+    expect(await listMonitorRows(stack)).toEqual([]);
+  });
 });
 
 test('another browser profile is another phone', async ({ app, panel, browser, stack }) => {

@@ -79,7 +79,9 @@ export async function waitForCheckedMonitors(app, monitorCount) {
 
 /** Starts on a fresh install, finishes onboarding, creates a monitor and waits for its first check. */
 export async function createFirstMonitor(app, panel, settings = BIOMETRICS_MONITOR) {
-  await finishOnboarding(app, panel);
+  // The form's default dates follow the server's clock only after the first sync.
+  const firstSync = panel.root.page().waitForResponse('**/api/monitors');
+  await Promise.all([firstSync, finishOnboarding(app, panel)]);
   await createMonitor(app, settings);
   await waitForCheckedMonitors(app, 1);
 }
