@@ -13,8 +13,30 @@ import { listen } from './listen.js';
 import { createMetrics } from './metrics.js';
 import { createSources } from './sources/index.js';
 
-/** When many feeds are due at once, their checks must queue for a connection and not time out. */
-const CHECK_POOL_TIMEOUT_MS = 120_000;
+/** Below the app's 10 s request timeout, so that it receives the 503. */
+const API_DB_TIMEOUT_MS = 8000;
+
+/** Long enough for checks to queue for a connection when many feeds are due at once. */
+const BACKGROUND_DB_TIMEOUT_MS = 120_000;
+
+/** PostgreSQL enforces `statement_timeout`. `query_timeout` also covers an unresponsive database. */
+const getTimeoutOptions = (timeoutMs) => ({
+  connectionTimeoutMillis: timeoutMs,
+  statement_timeout: timeoutMs,
+  query_timeout: timeoutMs,
+});
+
+/** Uses its own pool, because a migration may take longer than any statement timeout. */
+async function prepareDatabase(databaseUrl, log) {
+  const pool = createPool(databaseUrl, log);
+  try {
+    await migrate(pool, log);
+    await migrateWorker(pool, log);
+    await addFeeds(pool, catalogueFeeds());
+  } finally {
+    await pool.end();
+  }
+}
 
 /**
  * Migrates and serves the API, with a checker and a sender that wait to be called.
@@ -24,10 +46,12 @@ const CHECK_POOL_TIMEOUT_MS = 120_000;
 export async function openServer(settings, log) {
   const { databaseUrl, intervals, relay, host } = settings;
 
+  await prepareDatabase(databaseUrl, log);
+
   // Separate pools, so that neither API load nor a slow relay can exhaust the checks' connections.
-  const pool = createPool(databaseUrl, log, { connectionTimeoutMillis: CHECK_POOL_TIMEOUT_MS });
-  const apiPool = createPool(databaseUrl, log);
-  const senderPool = createPool(databaseUrl, log);
+  const pool = createPool(databaseUrl, log, getTimeoutOptions(BACKGROUND_DB_TIMEOUT_MS));
+  const senderPool = createPool(databaseUrl, log, getTimeoutOptions(BACKGROUND_DB_TIMEOUT_MS));
+  const apiPool = createPool(databaseUrl, log, getTimeoutOptions(API_DB_TIMEOUT_MS));
 
   const metrics = createMetrics({ pool: apiPool, intervals });
   const sender = createSender({ pool: senderPool, relay, metrics, log });
@@ -42,9 +66,6 @@ export async function openServer(settings, log) {
   }
 
   try {
-    await migrate(apiPool, log);
-    await migrateWorker(pool, log);
-    await addFeeds(pool, catalogueFeeds());
     listeners.push(await listen(createApi({ pool: apiPool, settings, log }), settings.port, host));
     if (settings.metricsPort !== undefined) {
       listeners.push(await listen(metrics.app, settings.metricsPort, host));

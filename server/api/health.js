@@ -1,16 +1,26 @@
 import { Router } from 'express';
-import { findWorstLateness } from '../db/feeds.js';
+import { countFailingFeeds, findWorstLateness } from '../db/feeds.js';
 import { Refusal } from '../refusal.js';
 
-/** With very short intervals, the ordinary wait for a worker must not count as a stall. */
-const LEAST_STALL_SECONDS = 5;
+/** With very short intervals, normal job queue latency must not count as a stall. */
+const MIN_STALL_SECONDS = 5;
 
-/** Healthy means that the database answers and that no feed has missed two Pro intervals. */
-export const healthRoutes = ({ pool, intervals }) =>
+/** One unfinished turn may be in progress, and one more may have been lost to a restart. */
+const FAILING_TURN_COUNT = 3;
+
+/** `GET /health` succeeds if the database responds, and checks both start on time and complete. */
+export const createHealthRouter = ({ pool, intervals }) =>
   Router().get('/health', async (request, response) => {
     const secondsLate = await findWorstLateness(pool, intervals);
-    if (secondsLate > Math.max(2 * intervals.pro, LEAST_STALL_SECONDS)) {
+    if (secondsLate > Math.max(2 * intervals.pro, MIN_STALL_SECONDS)) {
       throw new Refusal('unavailable', `Checks have stalled for ${Math.round(secondsLate)} s.`);
+    }
+    const feedCount = await countFailingFeeds(pool, intervals, FAILING_TURN_COUNT);
+    if (feedCount > 0) {
+      throw new Refusal(
+        'unavailable',
+        `Checks of ${feedCount} feed(s) repeatedly fail to complete.`,
+      );
     }
     response.json({ status: 'ok' });
   });

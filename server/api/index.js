@@ -5,7 +5,7 @@ import { describeError } from '../log.js';
 import { Refusal } from '../refusal.js';
 import { deviceRoutes } from './devices.js';
 import { limitRate } from './guards.js';
-import { healthRoutes } from './health.js';
+import { createHealthRouter } from './health.js';
 import { jsonBody } from './input.js';
 import { monitorRoutes } from './monitors.js';
 import { answerProblem } from './problems.js';
@@ -36,7 +36,7 @@ export function createApi({ pool, settings, log }) {
       response.set('Cache-Control', 'no-store');
       next();
     })
-    .use(healthRoutes(parts))
+    .use(createHealthRouter(parts))
     .use(limitRate(settings.apiRequestsPerMinute, 'requests'), jsonBody)
     .use(monitorRoutes(parts), deviceRoutes(parts))
     .use(() => {

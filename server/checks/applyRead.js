@@ -49,7 +49,7 @@ export const applyRead = (pool, feed, locations, read) =>
     await lockCalendar(db, feed.calendar);
     const goodReads = [];
 
-    for (const previous of await beginReadings(db, feed, Object.keys(read))) {
+    for (const previous of await beginReadings(db, feed, locations)) {
       const { id, ranges } = locations.find((location) => location.id === previous.locationId);
       if (read[id].failure) await saveFailure(db, feed, id, read[id].failure.message);
       else if (isDoubtful(previous, read[id])) await saveDoubt(db, feed, id);

@@ -1,15 +1,12 @@
 /** One check of a feed: read its watched locations once for everybody, then match, Pro first. */
 import { PLANS } from '../../domain/plans.js';
-import { beginCheck, handBackTurn, skipMissedTurns } from '../db/feeds.js';
+import { beginCheck, finishTurn, handBackTurn } from '../db/feeds.js';
 import { queueChecks } from '../db/jobs.js';
 import { findFirstCheckLocations } from '../db/readings.js';
 import { findWatchedLocations } from '../db/watches.js';
 import { applyRead } from './applyRead.js';
 import { heedRead } from './manners.js';
 import { matchPlan } from './matchPlan.js';
-
-/** However fast people save monitors for new days, a location is not read more often than this. */
-const READ_SPACING_SECONDS = 3;
 
 const idsOf = (locations) => locations.map(({ id }) => id);
 const msSince = (start) => Math.round(performance.now() - start);
@@ -20,13 +17,14 @@ async function chooseLocations({ pool, intervals }, feed, force) {
     const watched = await findWatchedLocations(pool, feed);
     return { toRead: watched, locationIds: idsOf(watched) };
   }
-  const waiting = await findFirstCheckLocations(pool, feed, {
-    recentSeconds: intervals.pro,
-    spacingSeconds: READ_SPACING_SECONDS,
-  });
-  const unread = idsOf(waiting.filter(({ needsRead }) => needsRead));
-  const watched = unread.length > 0 ? await findWatchedLocations(pool, feed) : [];
-  return { toRead: watched.filter(({ id }) => unread.includes(id)), locationIds: idsOf(waiting) };
+  const pending = await findFirstCheckLocations(pool, feed, intervals.pro);
+  const stale = pending.filter(({ needsRead }) => needsRead);
+  const watched = stale.length > 0 ? await findWatchedLocations(pool, feed) : [];
+  const rereadCounts = new Map(stale.map(({ id, rereadCount }) => [id, rereadCount]));
+  const toRead = watched
+    .filter(({ id }) => rereadCounts.has(id))
+    .map((location) => ({ ...location, rereadCount: rereadCounts.get(location.id) }));
+  return { toRead, locationIds: idsOf(pending) };
 }
 
 /** The fastest plan is due at every turn, and Free at the Pro turn nearest to its own time. */
@@ -87,7 +85,7 @@ export async function checkFeed(parts, feedId, force) {
     queued[plan] = { alerts, ms: msSince(readAt) };
     onAlerts();
   }
-  if (feed.isTurn) await skipMissedTurns(pool, feed.id);
+  if (feed.isTurn) await finishTurn(pool, feed.id);
 
   logCheck(log, read, { calendar, persons, queued, readMs, totalMs: msSince(startedAt) });
 }

@@ -2,14 +2,15 @@
 import { findFeedsToCheck } from '../db/feeds.js';
 import { queueChecks } from '../db/jobs.js';
 import { queueOutageNotices } from '../db/outageNotices.js';
+import { releaseDeferredAlerts } from '../db/outbox.js';
 import { settleDueDevices } from '../devices/settle.js';
-import { keepHouse } from '../housekeeping.js';
+import { runHousekeeping } from '../housekeeping.js';
 import { repeat } from '../repeat.js';
 import { startWorker } from './worker.js';
 
 const CRONTAB = `
   * * * * * noticeOutages ?max=1
-  17 * * * * keepHouse ?max=1`;
+  17 * * * * runHousekeeping ?max=1`;
 
 /** @returns {() => Promise<void>} stops it */
 export function startSchedule({ pool, checker, sender, intervals, log }) {
@@ -19,7 +20,7 @@ export function startSchedule({ pool, checker, sender, intervals, log }) {
       checker.check(feedId).catch((err) => log.error({ err, feedId }, 'check failed'));
     },
     noticeOutages: () => queueOutageNotices(pool),
-    keepHouse: () => keepHouse(pool),
+    runHousekeeping: () => runHousekeeping(pool),
   };
 
   /** Goes by what the tables say, so it finds new monitors and lost jobs alike. */
@@ -32,6 +33,7 @@ export function startSchedule({ pool, checker, sender, intervals, log }) {
     startWorker(pool, log, { taskList, crontab: CRONTAB }),
     repeat({ name: 'sweep', pauseMs: 500, log }, sweep),
     repeat({ name: 'sending', pauseMs: 250, log }, sender.wake),
+    repeat({ name: 'alert release', pauseMs: 1000, log }, () => releaseDeferredAlerts(pool)),
     repeat({ name: 'settling', pauseMs: 1000, log }, () => settleDueDevices(pool)),
     repeat({ name: 'lock renewal', pauseMs: 3000, log }, checker.renewLocks),
   ];

@@ -108,11 +108,12 @@ export async function findUnsettledDevices(db, limit) {
   return devices.map(({ id }) => id);
 }
 
-/** Erases the devices that have no running monitor and have not been seen for so many days. */
-export const pruneDevices = (db, days) =>
+/** Deletes the devices that have no running monitor or queued push, and are unseen for `idleDays`. */
+export const pruneDevices = (db, idleDays) =>
   db.query(
     `DELETE FROM devices
      WHERE seen_at < clock() - make_interval(days => $1)
-       AND NOT EXISTS (SELECT FROM watches WHERE device_id = devices.id)`,
-    [days],
+       AND NOT EXISTS (SELECT FROM watches WHERE device_id = devices.id)
+       AND (SELECT count(*) = 0 FROM outbox WHERE device_id = devices.id)`,
+    [idleDays],
   );

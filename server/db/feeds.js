@@ -9,7 +9,7 @@ import { all, one } from './pool.js';
 
 /** Watched feeds, each with the pace of its fastest watcher. $1 and $2 are the intervals. */
 const SCHEDULE = `
-  SELECT id, resting_until, fastest.plan, fastest.pace, due_at,
+  SELECT id, resting_until, unfinished_turn_count, fastest.plan, fastest.pace, due_at,
          clock() - greatest(due_at, fastest.since) AS lateness
   FROM feeds,
   LATERAL (
@@ -32,18 +32,33 @@ export const addFeeds = (db, feeds) =>
 export const listCalendars = async (db) =>
   (await all(db, 'SELECT DISTINCT calendar FROM feeds')).map(({ calendar }) => calendar);
 
-/** Idle feeds whose turn has come, or where a monitor waits for its first check. */
+/**
+ * Finds the idle feeds that are due, or that have a watch awaiting its first check. At a failing
+ * location, a first check waits for the Pro interval and for the feed's backoff.
+ */
 export async function findFeedsToCheck(db, { pro, free }) {
   const feeds = await all(
     db,
     `SELECT id FROM (${SCHEDULE}) feed
-     WHERE id NOT IN (${BUSY_FEEDS}) AND resting_until <= clock()
+     WHERE id NOT IN (${BUSY_FEEDS})
        AND (due_at <= clock() OR id IN (
          SELECT feed_id FROM watches LEFT JOIN readings USING (feed_id, location_id)
-         WHERE first_checked_at IS NULL AND (failure IS NULL OR tried_at <= clock() - seconds($1))))`,
+         JOIN feeds ON feeds.id = feed_id
+         WHERE first_checked_at IS NULL
+           AND (failure IS NULL OR greatest(tried_at + seconds($1), resting_until) <= clock())))`,
     [pro, free],
   );
   return feeds.map(({ id }) => id);
+}
+
+/** Counts the watched feeds whose last `minTurnCount` or more turns did not complete. */
+export async function countFailingFeeds(db, { pro, free }, minTurnCount) {
+  const { count } = await one(
+    db,
+    `SELECT count(*)::int FROM (${SCHEDULE}) feed WHERE unfinished_turn_count >= $3`,
+    [pro, free, minTurnCount],
+  );
+  return count;
 }
 
 /** How many seconds the most overdue idle feed has waited for its turn. */
@@ -58,7 +73,7 @@ export async function findWorstLateness(db, { pro, free }) {
 }
 
 /**
- * Numbers a check of a feed, and takes the feed's turn if that has come.
+ * Increments the feed's check number, and starts its turn if one is due.
  * @returns {Promise<Feed & { checkNumber: number, isTurn: boolean, fastestPlan: string,
  *   secondsLate: number, secondsToNextTurn: number, serverErrors: number } | undefined>} nothing if
  *   nobody watches it
@@ -68,6 +83,7 @@ export const beginCheck = (db, feedId, { pro, free }) =>
     db,
     `UPDATE feeds SET
        check_number = check_number + 1,
+       unfinished_turn_count = feeds.unfinished_turn_count + (due_at <= clock())::int,
        pace = CASE WHEN due_at <= clock() THEN feed.pace ELSE feeds.pace END,
        -- Turns follow on from when they were due, so that small delays do not add up.
        turn_at = CASE WHEN due_at > clock() THEN turn_at
@@ -83,11 +99,12 @@ export const beginCheck = (db, feedId, { pro, free }) =>
     [pro, free, feedId],
   );
 
-/** Lets go of the turns that came while the feed was being read. */
-export const skipMissedTurns = (db, feedId) =>
+/** Marks the feed's turn as completed, and skips the turns that became due while it ran. */
+export const finishTurn = (db, feedId) =>
   db.query(
-    `UPDATE feeds SET turn_at = date_bin(pace, clock(), turn_at)
-     WHERE id = $1 AND turn_at + pace <= clock()`,
+    `UPDATE feeds
+     SET unfinished_turn_count = 0, turn_at = greatest(turn_at, date_bin(pace, clock(), turn_at))
+     WHERE id = $1`,
     [feedId],
   );
 

@@ -53,6 +53,9 @@ export async function upsertMonitor(db, deviceId, monitor) {
 
 export const deleteMonitor = (db, id) => db.query('DELETE FROM monitors WHERE id = $1', [id]);
 
+export const deleteMonitorsOfDevice = (db, deviceId) =>
+  db.query('DELETE FROM monitors WHERE device_id = $1', [deviceId]);
+
 /** Pauses all running monitors but the oldest, and says how many that were. */
 export async function pauseBeyondFree(db, deviceId) {
   const { rowCount } = await db.query(

@@ -1,6 +1,9 @@
+/** A condition on `blind_watches`: the location has been unreadable for long enough to notify. */
+export const IS_OUTAGE = `failing_since <= clock() - interval '1 hour'`;
+
 /**
- * Queues a notice for each device that has been blind at a site for an hour. It gets another only
- * for a location that began to fail after that notice, and only if the site has worked since.
+ * Queues a notice for each device with a push token that has watched an outage for an hour. A second
+ * notice requires a successful read of the site, and a failure that began after the first notice.
  */
 export const queueOutageNotices = (db) =>
   db.query(
@@ -11,8 +14,9 @@ export const queueOutageNotices = (db) =>
        SELECT DISTINCT device_id, site
        FROM blind_watches JOIN feeds ON feeds.id = feed_id JOIN working USING (site)
        LEFT JOIN outage_notices USING (device_id, site)
-       WHERE failing_since <= clock() - interval '1 hour' AND since <= clock() - interval '1 hour'
+       WHERE ${IS_OUTAGE} AND since <= clock() - interval '1 hour'
          AND (noticed_at IS NULL OR (failing_since > noticed_at AND read_at > noticed_at))
+         AND (SELECT push_token IS NOT NULL FROM devices WHERE id = device_id)
        ORDER BY device_id, site
        ON CONFLICT (device_id, site) DO UPDATE SET noticed_at = clock()
        -- A newer notice can only be another process's, for this same outage.

@@ -65,6 +65,17 @@ export const postponePushes = (db, ids) =>
     [ids, LONGEST_RETRY_SECONDS - 1],
   );
 
+/** Makes a deferred alert due once its device has no failed alert left for the same calendar. */
+export const releaseDeferredAlerts = (db) =>
+  db.query(
+    `UPDATE outbox SET due_at = clock() WHERE id = ANY (array(
+       SELECT id FROM outbox deferred
+       WHERE due_at = 'infinity' AND (
+         SELECT max(attempts) = 0 FROM outbox
+         WHERE device_id = deferred.device_id AND subject = deferred.subject)
+       FOR UPDATE SKIP LOCKED))`,
+  );
+
 export const deletePushes = (db, ids) => db.query('DELETE FROM outbox WHERE id = ANY ($1)', [ids]);
 
 /**

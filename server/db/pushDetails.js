@@ -5,6 +5,7 @@
  * ANALYZE. With such stale statistics a plain join is planned as a full scan per row, so these
  * queries use correlated subqueries, and `OFFSET 0` stops the planner from flattening them.
  */
+import { IS_OUTAGE } from './outageNotices.js';
 import { all } from './pool.js';
 
 const PUSHES = 'push AS MATERIALIZED (SELECT * FROM outbox WHERE id = ANY ($1))';
@@ -60,7 +61,7 @@ const OUTAGE_DETAILS = buildNoticeQuery(`
   SELECT monitors.id AS "monitorId", service_id AS "serviceId", failing.ids AS "locationIds"
   FROM monitors JOIN feeds ON feeds.id = feed_id,
   LATERAL (SELECT array_agg(location_id ORDER BY location_id) AS ids
-           FROM blind_watches WHERE monitor_id = monitors.id) failing
+           FROM blind_watches WHERE monitor_id = monitors.id AND ${IS_OUTAGE}) failing
   WHERE device_id = push.device_id AND site = push.subject AND failing.ids IS NOT NULL
   ORDER BY created_at LIMIT 1`);
 

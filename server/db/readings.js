@@ -13,20 +13,23 @@
 import { all } from './pool.js';
 
 /**
- * Notes that a check tried these locations, and gives what was known of them. Those where a later
- * check has already landed are left out.
+ * Records a read attempt at `locations`, and returns their previous state. A location that already
+ * has a newer check's result is skipped.
+ * @param {{ id: string, rereadCount?: number }[]} locations
  * @returns {Promise<Reading[]>}
  */
-export const beginReadings = (db, feed, locationIds) =>
+export const beginReadings = (db, feed, locations) =>
   all(
     db,
-    `INSERT INTO readings (feed_id, location_id, check_number, tried_at)
-     SELECT $1, unnest($2::text[]), $3, clock()
+    `INSERT INTO readings (feed_id, location_id, check_number, tried_at, reread_count)
+     SELECT $1, id, $3, clock(), coalesce("rereadCount", 0)
+     FROM json_to_recordset($2) AS location (id text, "rereadCount" int)
      ON CONFLICT (feed_id, location_id) DO UPDATE
-     SET check_number = $3, tried_at = clock(), serves = '{}' WHERE readings.check_number < $3
+     SET check_number = $3, tried_at = clock(), serves = '{}', reread_count = excluded.reread_count
+     WHERE readings.check_number < $3
      RETURNING location_id AS "locationId", revision, hash, slot_count AS "slotCount", earliest,
        read_at AS "readAt", doubted`,
-    [feed.id, locationIds, feed.checkNumber],
+    [feed.id, JSON.stringify(locations), feed.checkNumber],
   );
 
 export const saveFailure = (db, feed, locationId, reason) =>
@@ -61,17 +64,17 @@ export const saveGoodReads = (db, feed, reads) =>
   );
 
 /**
- * The locations where monitors wait for a first check, and whether it is time to read each.
- * @param {{ recentSeconds: number, spacingSeconds: number }} limits how long a read or a failure
- *   stands, and how soon a read may be followed by one for other days
- * @returns {Promise<{ id: string, needsRead: boolean }[]>}
+ * Finds the locations where a watch awaits its first check. `needsRead` is true without a reading
+ * younger than `maxAgeSeconds`. If such a reading lacks the watch's days, the reread backs off
+ * (3 s, 12 s, 48 s), so that repeated saves cannot use up a site's request budget.
+ * @returns {Promise<{ id: string, needsRead: boolean, rereadCount: number }[]>}
  */
-export const findFirstCheckLocations = (db, feed, { recentSeconds, spacingSeconds }) =>
+export const findFirstCheckLocations = (db, feed, maxAgeSeconds) =>
   all(
     db,
-    `SELECT waiting.location_id AS id,
-       (serves @> waiting.days OR failure IS NOT NULL OR tried_at > clock() - seconds($3))
-         IS NOT TRUE AS "needsRead"
+    `SELECT waiting.location_id AS id, coalesce(reread_count + 1, 0) AS "rereadCount",
+       (serves @> waiting.days OR failure IS NOT NULL
+         OR tried_at > clock() - seconds(3 * 4 ^ reread_count)) IS NOT TRUE AS "needsRead"
      FROM (
        SELECT location_id, range_agg(days_left(date_from, date_to)) AS days FROM watches
        WHERE feed_id = $1 AND first_checked_at IS NULL AND date_to >= dutch_today()
@@ -79,7 +82,7 @@ export const findFirstCheckLocations = (db, feed, { recentSeconds, spacingSecond
      ) waiting
      LEFT JOIN readings ON feed_id = $1 AND readings.location_id = waiting.location_id
        AND tried_at > clock() - seconds($2)`,
-    [feed.id, recentSeconds, spacingSeconds],
+    [feed.id, maxAgeSeconds],
   );
 
 /** Per watched site: how many locations fail, and the age of its last good read or first failure. */

@@ -26,15 +26,15 @@ export const noSuchMonitor = () => new Refusal('not_found', 'This device has no 
 const differ = (a, b, fields) => JSON.stringify(a, fields) !== JSON.stringify(b, fields);
 
 /**
- * Whether the saved monitor runs. A lapse's pause outlasts an edit, which a phone may have made
- * before it knew of the lapse. A save that changes nothing else is the user's own pause or resume.
+ * Decides `active` and `pausedReason` for a save. A pause caused by a lapse survives a retry or an
+ * edit, which may predate the lapse. A newer save with unchanged filters is a user's pause or resume.
  */
-function runState(device, monitor, stored, monitors) {
+function resolveRunState(device, monitor, stored, monitors) {
   const isOverLimit = exceedsPlan(device.plan, monitor, monitors, device.today);
 
   if (stored?.pausedReason) {
     const isEdit = differ(stored, monitor, SEARCH);
-    const isRepeat = !monitor.active && monitor.updatedAt <= stored.updatedAt;
+    const isRepeat = monitor.updatedAt <= stored.updatedAt;
     const staysPaused = isRepeat || (isEdit && (!monitor.active || isOverLimit));
     if (staysPaused) return { active: false, pausedReason: stored.pausedReason };
   }
@@ -64,7 +64,7 @@ export const saveMonitor = (pool, caller, settings) =>
       throw new Refusal('plan_limit', `A device keeps at most ${MAX_MONITORS} monitors.`);
     }
     if (!stored && (await isTaken(db, monitor.id))) throw noSuchMonitor();
-    const state = runState(device, monitor, stored, monitors);
+    const state = resolveRunState(device, monitor, stored, monitors);
 
     await shareCalendars(db, [monitor.calendar, (stored ?? monitor).calendar]);
     if (!(await upsertMonitor(db, device.id, { ...monitor, ...state }))) throw noSuchMonitor();

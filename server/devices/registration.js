@@ -2,6 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import * as devices from '../db/devices.js';
 import { lockToken } from '../db/locks.js';
+import { deleteMonitorsOfDevice } from '../db/monitors.js';
 import { deletePushesOfDevice } from '../db/outbox.js';
 import { transaction } from '../db/pool.js';
 import { Refusal } from '../refusal.js';
@@ -60,16 +61,21 @@ export const changeDevice = (pool, { id }, work) =>
     return work(db, device);
   });
 
-/** Erases all that is known of a device. Once it is done, no push for it is on its way. */
+/** Deletes every row of a device. When it resolves, no push to that device is in flight. */
 export async function eraseDevice(pool, installId) {
   const device = await devices.findDevice(pool, installId);
   if (!device) return;
 
-  // This may wait on a slow relay, so it is done first, while no check has to wait along.
-  await deletePushesOfDevice(pool, device.id);
-  await transaction(pool, async (db) => {
-    await devices.lockDevice(db, device.id);
-    await holdMonitors(db, device);
+  const runLocked = (callback) =>
+    transaction(pool, async (db) => {
+      await devices.lockDevice(db, device.id);
+      await holdMonitors(db, device);
+      await callback(db);
+    });
+
+  // Deleting pushes can wait for a slow relay. With the monitors gone, that wait locks no calendar.
+  await runLocked((db) => deleteMonitorsOfDevice(db, device.id));
+  await runLocked(async (db) => {
     await deletePushesOfDevice(db, device.id);
     await devices.deleteDevice(db, device.id);
   });

@@ -94,6 +94,17 @@ test('a feed that gets only 5xx three checks running backs off, until it gets an
   expect(await minutesWithRequests(3)).toEqual([0, 1, 2]);
 });
 
+test('a first check of a newly watched location runs during a 5xx backoff', async () => {
+  await world.watcher({}, PRO);
+  world.sites.setFault('IND', 'server-error', { locationId: 'ind-amsterdam' });
+  await minutesWithRequests(6);
+  world.publish('03-15 08:30', { locationId: 'ind-zwolle' });
+
+  const { phone } = await world.watcher({ locationIds: ['ind-zwolle'] });
+  await world.tick();
+  expect(phone.alerted()).toEqual(['03-15 08:30']);
+});
+
 test.each([
   [20, 'searching'],
   [21, 'found'],

@@ -111,6 +111,26 @@ describe('an unreadable site', () => {
     expect(phone.pushes()).toEqual([]);
   });
 
+  test('sends no overnight notice for a new failure that is under an hour old', async () => {
+    const { phone } = await world.watcher({}, PRO);
+    await world.setClock('2038-03-01T23:00:00+01:00');
+    await outage({ hours: 2 });
+    await recovery();
+
+    world.sites.setFault('IND', 'html');
+    await world.tick({ hours: 8 });
+    expect(phone.pushes()).toEqual([]);
+  });
+
+  test('notifies a device that registers its token during the outage', async () => {
+    const { phone } = await world.watcher({}, { ...PRO, pushToken: null });
+    await outage({ hours: 1 });
+
+    await phone.report({ pushToken: phone.token });
+    await world.tick({ hours: 1 });
+    expect(phone.pushes()).toMatchObject([{ data: { kind: 'outage' } }]);
+  });
+
   test('is told only to those who watch the location that fails', async () => {
     const blind = await world.watcher({ locationIds: ['ind-zwolle'] });
     await world.watcher();

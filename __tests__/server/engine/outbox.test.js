@@ -120,3 +120,32 @@ test('pushes leave in batches of at most 500, Pro first, with the relay token', 
     expect((Date.parse(body.messages[0].expiresAt) - Date.now()) / 3_600_000).toBeCloseTo(1, 1);
   }
 });
+
+describe('when five checks each find a slot during a relay outage', () => {
+  let phone;
+
+  beforeEach(async () => {
+    ({ phone } = await world.watcher({}, { plan: 'pro' }));
+    breakRelay();
+    for (const slot of FIVE) {
+      world.publish(slot);
+      await world.tick({ minutes: 1 });
+    }
+  });
+
+  test('the device gets the first three alerts and one summary of the rest', async () => {
+    await mendRelay();
+    await world.tick();
+
+    expect(phone.alerted()).toEqual(FIVE.slice(0, 4));
+    expect(phone.pushes().at(-1).body).toContain('and 1 more slot');
+  });
+
+  test('the summary is also sent if the first three slots have gone', async () => {
+    FIVE.slice(0, 3).forEach((slot) => world.withdraw(slot));
+    await world.tick({ minutes: 1 });
+    await mendRelay();
+
+    expect(phone.alerted()).toEqual([FIVE[3]]);
+  });
+});

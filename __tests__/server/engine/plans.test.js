@@ -95,6 +95,11 @@ describe('a monitor that a lapse has paused', () => {
     expect(await phone.save(lapsed)).toMatchObject(PRO_ENDED);
   });
 
+  test('stays paused when its last save before the lapse is retried', async () => {
+    const { phone, lapsed } = await lapsedPhone();
+    expect(await phone.save({ ...lapsed, active: true })).toMatchObject(PRO_ENDED);
+  });
+
   test('resumes only when the plan has room', async () => {
     const { phone, oldest, lapsed } = await lapsedPhone();
     expect(await phone.trySave({ id: lapsed.id })).toMatchObject(PLAN_LIMIT);

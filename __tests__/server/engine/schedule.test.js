@@ -110,6 +110,20 @@ describe('a first check', () => {
     expect(world.reads()).toBe(1);
   });
 
+  test('rereads a location at most twice per Pro interval, however many saves ask for new days', async () => {
+    for (let day = 10; day <= 30; day += 1) world.publish(`04-${day} 10:00`, AT_UTRECHT);
+    const { phone, monitor } = await world.watcher(AT_UTRECHT);
+    await world.tick();
+
+    for (let day = 12; day <= 30; day += 3) {
+      await phone.edit(monitor, { dateFrom: `2038-04-${day}`, dateTo: `2038-04-${day}` });
+      await world.tick({ seconds: 3.1 });
+    }
+
+    const reads = world.sites.requests('UTRECHT').filter(({ url }) => url.includes('/dates;'));
+    expect(reads).toHaveLength(3);
+  });
+
   test('reads just the locations that no recent read covers', async () => {
     await world.watcher();
     await world.tick();

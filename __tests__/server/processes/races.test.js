@@ -11,6 +11,9 @@ const world = setUpProcesses();
 const PRO = { plan: 'pro' };
 const SLOT = '03-15 08:30';
 
+const SHARED_ADVISORY_LOCKS = `pg_locks JOIN pg_database ON pg_database.oid = database
+  WHERE datname = current_database() AND locktype = 'advisory' AND mode = 'ShareLock'`;
+
 /** Has `deed` arrive while a check is halfway through matching `SLOT`. */
 async function duringCheck(deed) {
   const release = await world.stall('INSERT ON outbox');
@@ -63,6 +66,24 @@ test('Delete all data during a check leaves no row, and does not upset the check
   await stayer.phone.erase();
   expect(await world.tablesWithPersonalRows()).toEqual([]);
   expect(world.logged('check failed')).toEqual([]);
+});
+
+test('Delete all data holds no calendar lock while it waits for a slow relay', async () => {
+  await world.start();
+  const { phone } = await world.watcher({}, PRO);
+  const pendingResponses = [];
+  world.relay.behave(() => new Promise((respond) => pendingResponses.push(respond)));
+  world.publish(SLOT);
+  await eventually(() => expect(pendingResponses).toHaveLength(1));
+
+  const erasure = phone.erase();
+  await world.untilWaiting(1);
+
+  // Without watches, no check can queue another alert that the deletion would have to wait for.
+  expect(await world.count('watches')).toBe(0);
+  expect(await world.count(SHARED_ADVISORY_LOCKS)).toBe(0);
+  pendingResponses[0]();
+  expect((await erasure).status).toBe(204);
 });
 
 test('a save that waits behind Delete all data does not bring the device back', async () => {

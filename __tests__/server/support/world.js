@@ -2,6 +2,7 @@
 import { checkNow } from '../../../dev/server/checkNow.js';
 import { findFeedsToCheck } from '../../../server/db/feeds.js';
 import { queueOutageNotices } from '../../../server/db/outageNotices.js';
+import { releaseDeferredAlerts } from '../../../server/db/outbox.js';
 import { settleDueDevices } from '../../../server/devices/settle.js';
 import { createLog } from '../../../server/log.js';
 import { readSettings } from '../../../server/settings.js';
@@ -12,7 +13,8 @@ import { surround } from './surroundings.js';
 const EMPTY_DATABASE = `
   DELETE FROM devices; DELETE FROM slots; DELETE FROM cursors; DELETE FROM readings;
   DELETE FROM site_pauses;
-  UPDATE feeds SET turn_at = DEFAULT, resting_until = DEFAULT, server_errors = 0`;
+  UPDATE feeds SET turn_at = DEFAULT, resting_until = DEFAULT, server_errors = 0,
+    unfinished_turn_count = 0`;
 
 /** Each test starts with nothing stored, at `MONDAY_MORNING`. */
 export function setUpWorld(env) {
@@ -35,6 +37,7 @@ export function setUpWorld(env) {
       await settleDueDevices(pool);
       for (const id of await findFeedsToCheck(pool, world.intervals)) await checker.check(id);
       await queueOutageNotices(pool);
+      await releaseDeferredAlerts(pool);
       await world.send();
     },
 

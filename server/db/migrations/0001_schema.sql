@@ -66,6 +66,7 @@ CREATE TABLE feeds (
   turn_at timestamptz NOT NULL DEFAULT 'epoch', -- when its last turn was due
   pace interval NOT NULL DEFAULT '0', -- of its fastest watcher then
   check_number int NOT NULL DEFAULT 0,
+  unfinished_turn_count int NOT NULL DEFAULT 0, -- turns started since the last one that completed
   server_errors int NOT NULL DEFAULT 0, -- checks in a row that got only 5xx
   resting_until timestamptz NOT NULL DEFAULT 'epoch',
   UNIQUE (calendar, persons)
@@ -77,6 +78,7 @@ CREATE TABLE readings (
   location_id text NOT NULL,
   check_number int NOT NULL,
   tried_at timestamptz NOT NULL,
+  reread_count int NOT NULL, -- consecutive reads that replaced a recent one, for first checks
   read_at timestamptz, -- of the last good read
   failure text,
   failing_since timestamptz,
@@ -202,7 +204,7 @@ CREATE TABLE outbox (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   device_id bigint NOT NULL REFERENCES devices ON DELETE CASCADE,
   queued_at timestamptz NOT NULL DEFAULT clock(),
-  due_at timestamptz NOT NULL DEFAULT clock(),
+  due_at timestamptz NOT NULL DEFAULT clock(), -- 'infinity' while it is deferred
   attempts int NOT NULL DEFAULT 0,
   urgency urgency NOT NULL,
   kind text NOT NULL,
@@ -212,6 +214,7 @@ CREATE TABLE outbox (
 CREATE INDEX outbox_order ON outbox (urgency, due_at);
 CREATE INDEX outbox_of_device ON outbox (device_id);
 CREATE UNIQUE INDEX outbox_notice ON outbox (device_id, kind, subject) WHERE urgency = 'notice';
+CREATE UNIQUE INDEX outbox_deferred ON outbox (device_id, subject) WHERE due_at = 'infinity';
 
 -- Slots that a device knows of. They alert again only if they open anew after quiet_until.
 CREATE TABLE alerted (
