@@ -8,7 +8,7 @@ import { readDeviceReport, readId } from './input.js';
 const TEST_ALERTS_PER_MINUTE = 3;
 
 /** The calls about a device itself. */
-export const deviceRoutes = ({ pool, intervals }) =>
+export const createDeviceRouter = ({ pool, intervals }) =>
   Router()
     .put('/devices/:installId', async (request, response) => {
       const installId = readId(request, 'installId');

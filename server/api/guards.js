@@ -1,12 +1,12 @@
 /** Middleware that decides who may call, and how often. */
 import { rateLimit } from 'express-rate-limit';
-import { recogniseDevice } from '../devices/registration.js';
+import { authenticateDevice } from '../devices/registration.js';
 import { Refusal } from '../refusal.js';
 import { readBearer } from './input.js';
 
 /** Puts the calling device on the request. */
 export const requireDevice = (pool) => async (request, response, next) => {
-  request.device = await recogniseDevice(pool, readBearer(request));
+  request.device = await authenticateDevice(pool, readBearer(request));
   next();
 };
 

@@ -3,11 +3,11 @@ import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { describeError } from '../log.js';
 import { Refusal } from '../refusal.js';
-import { deviceRoutes } from './devices.js';
+import { createDeviceRouter } from './devices.js';
 import { limitRate } from './guards.js';
 import { createHealthRouter } from './health.js';
 import { jsonBody } from './input.js';
-import { monitorRoutes } from './monitors.js';
+import { createMonitorRouter } from './monitors.js';
 import { answerProblem } from './problems.js';
 
 /** Logs the calls that fail, by route. A URL or a header may hold an installId, so neither is. */
@@ -38,7 +38,7 @@ export function createApi({ pool, settings, log }) {
     })
     .use(createHealthRouter(parts))
     .use(limitRate(settings.apiRequestsPerMinute, 'requests'), jsonBody)
-    .use(monitorRoutes(parts), deviceRoutes(parts))
+    .use(createMonitorRouter(parts), createDeviceRouter(parts))
     .use(() => {
       throw new Refusal('not_found', 'There is no such call.');
     })

@@ -1,12 +1,18 @@
 import { Router } from 'express';
 import { statusOf } from '../../domain/status.js';
-import { listResults } from '../db/results.js';
+import { findDeviceWithResults, findMonitorWithResults } from '../db/results.js';
 import { noSuchMonitor, removeMonitor, saveMonitor } from '../devices/monitors.js';
+import { authenticateDevice } from '../devices/registration.js';
 import { requireDevice } from './guards.js';
-import { readId, readMonitor } from './input.js';
+import { readBearer, readId, readMonitor } from './input.js';
 
-const toAnswer = (monitor, today) => ({
+const formatInstant = (instant) => instant && new Date(instant).toISOString();
+
+const serializeMonitor = (monitor, today) => ({
   ...monitor,
+  createdAt: formatInstant(monitor.createdAt),
+  updatedAt: formatInstant(monitor.updatedAt),
+  lastCheckedAt: formatInstant(monitor.lastCheckedAt),
   status: statusOf(monitor, today),
   matches: monitor.matches.map(({ id, locationId, slotStart, foundAt, notified, open }) => ({
     id,
@@ -14,22 +20,22 @@ const toAnswer = (monitor, today) => ({
     slotKey: `${monitor.serviceId}|${locationId}|${slotStart}`,
     locationId,
     slotStart,
-    foundAt: new Date(foundAt),
+    foundAt,
     notified,
     open,
   })),
 });
 
-/** The calls about the monitors of the calling device. */
-export const monitorRoutes = ({ pool, intervals }) =>
+/** The routes for the calling device's monitors. */
+export const createMonitorRouter = ({ pool, intervals }) =>
   Router()
-    .get('/monitors', requireDevice(pool), async ({ device }, response) => {
-      const monitors = await listResults(pool, device.id);
+    .get('/monitors', async (request, response) => {
+      const device = await authenticateDevice(pool, readBearer(request), findDeviceWithResults);
       response.json({
         serverTime: device.now,
         plan: device.plan,
         intervalSeconds: intervals[device.plan],
-        monitors: monitors.map((monitor) => toAnswer(monitor, device.today)),
+        monitors: device.monitors.map((monitor) => serializeMonitor(monitor, device.today)),
       });
     })
 
@@ -37,9 +43,9 @@ export const monitorRoutes = ({ pool, intervals }) =>
       const { device } = request;
       const settings = readMonitor(request);
       await saveMonitor(pool, device, settings);
-      const [monitor] = await listResults(pool, device.id, settings.id);
+      const monitor = await findMonitorWithResults(pool, device.id, settings.id);
       if (!monitor) throw noSuchMonitor();
-      response.json(toAnswer(monitor, device.today));
+      response.json(serializeMonitor(monitor, device.today));
     })
 
     .delete('/monitors/:id', requireDevice(pool), async (request, response) => {

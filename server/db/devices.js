@@ -18,10 +18,13 @@ import { createHash } from 'node:crypto';
 import { RENEWAL_GRACE_DAYS } from '../../domain/plans.js';
 import { all, one, prepareStatement } from './pool.js';
 
-const DEVICE = `id, plan, push_token AS "pushToken", locale, reported_plan AS "reportedPlan",
-  plan_expires_at AS "planExpiresAt", plan_renews AS "planRenews",
+/** The columns that authentication needs. */
+export const DEVICE_STATE = `id, plan,
   CASE WHEN pro_until > clock() THEN 'pro' ELSE 'free' END AS "duePlan",
   seen_at > clock() - interval '24 hours' AS "seenLately", clock() AS now, dutch_today() AS today`;
+
+const DEVICE = `${DEVICE_STATE}, push_token AS "pushToken", locale, reported_plan AS "reportedPlan",
+  plan_expires_at AS "planExpiresAt", plan_renews AS "planRenews"`;
 
 /** An installId is random and long, so a plain hash is enough to keep it from a stolen backup. */
 export const hashInstallId = (installId) =>

@@ -1,7 +1,10 @@
 /** What monitors have found. It is worked out when asked, so that a quiet check writes nothing. */
 import { MAX_MATCHES } from '../../domain/limits.js';
+import { DEVICE_STATE, hashInstallId } from './devices.js';
 import { SETTINGS } from './monitors.js';
-import { all, prepareStatement } from './pool.js';
+import { one, prepareStatement } from './pool.js';
+
+const ISO_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 const NOW = '(SELECT dutch_clock())';
 
@@ -47,8 +50,8 @@ const IS_OPEN = `(gone_at IS NULL AND starts_at > ${NOW})`;
 const MATCHES = `
   SELECT json_agg(json_build_object(
     'id', match_id(monitors.id, number), 'locationId', location_id, 'slotStart', slot_start,
-    'foundAt', greatest(opened_at, found.since), 'open', open,
-    'notified', (SELECT slots FROM pushed) @> number))
+    'foundAt', to_char(greatest(opened_at, found.since) AT TIME ZONE 'UTC', '${ISO_FORMAT}'),
+    'open', open, 'notified', (SELECT slots FROM pushed) @> number))
   -- Adding nothing unpacks a large set once, and not for every slot that is tested against it.
   FROM (SELECT since, slots + '{}' AS slots FROM matches WHERE monitor_id = monitors.id OFFSET 0) found,
   LATERAL (
@@ -58,22 +61,37 @@ const MATCHES = `
     LIMIT ${MAX_MATCHES}
   ) slot`;
 
-const RESULTS = prepareStatement(`
+/** A JSON array of the monitors of `devices.id` that satisfy `condition`, oldest first. */
+const buildResultsQuery = (condition) => `
   WITH pushed AS (
-    SELECT coalesce(range_agg(slots), '{}') AS slots FROM alerted WHERE device_id = $1 AND pushed
+    SELECT coalesce(range_agg(slots), '{}') AS slots FROM alerted
+    WHERE device_id = devices.id AND pushed
   )
-  SELECT ${SETTINGS},
-    (SELECT coalesce(max(checked_at), last_checked_at) FROM checked_watches
-     WHERE monitor_id = monitors.id) AS "lastCheckedAt",
-    array(SELECT location_id FROM blind_watches WHERE monitor_id = monitors.id
-          ORDER BY location_id) AS "degradedLocationIds",
-    (${NEAREST_OUTSIDE_DATE}) AS "nearestOutsideDate",
-    (${OTHER_SLOT_COUNT}) AS "otherSlotCount",
-    coalesce((${MATCHES}), '[]') AS matches
-  FROM monitors JOIN feeds ON feeds.id = feed_id
-  WHERE device_id = $1 AND ($2::uuid IS NULL OR monitors.id = $2)
-  ORDER BY created_at, monitors.id`);
+  SELECT coalesce(json_agg(monitor ORDER BY "createdAt", id), '[]') FROM (
+    SELECT ${SETTINGS},
+      (SELECT coalesce(max(checked_at), last_checked_at) FROM checked_watches
+       WHERE monitor_id = monitors.id) AS "lastCheckedAt",
+      array(SELECT location_id FROM blind_watches WHERE monitor_id = monitors.id
+            ORDER BY location_id) AS "degradedLocationIds",
+      (${NEAREST_OUTSIDE_DATE}) AS "nearestOutsideDate",
+      (${OTHER_SLOT_COUNT}) AS "otherSlotCount",
+      coalesce((${MATCHES}), '[]') AS matches
+    FROM monitors JOIN feeds ON feeds.id = feed_id
+    WHERE device_id = devices.id AND ${condition}
+  ) monitor`;
 
-/** Lists a device's monitors with their results, oldest first. `monitorId` selects a single one. */
-export const listResults = (db, deviceId, monitorId = null) =>
-  all(db, RESULTS, [deviceId, monitorId]);
+const FIND_DEVICE_WITH_RESULTS = prepareStatement(`
+  SELECT ${DEVICE_STATE}, (${buildResultsQuery('true')}) AS monitors
+  FROM devices WHERE install_hash = $1`);
+
+const FIND_MONITOR_WITH_RESULTS = prepareStatement(`
+  SELECT (${buildResultsQuery('monitors.id = $2')}) AS monitors FROM devices WHERE id = $1`);
+
+/** Loads a device's state and its `monitors` in one round trip, because every sync needs both. */
+export const findDeviceWithResults = (db, installId) =>
+  one(db, FIND_DEVICE_WITH_RESULTS, [hashInstallId(installId)]);
+
+export async function findMonitorWithResults(db, deviceId, monitorId) {
+  const device = await one(db, FIND_MONITOR_WITH_RESULTS, [deviceId, monitorId]);
+  return device?.monitors[0];
+}

@@ -42,15 +42,20 @@ export async function registerDevice(pool, installId, report) {
 }
 
 /**
- * The device behind a call, on the plan that it is due.
+ * Loads the calling device, after applying any plan change that is due.
  * @param {string | undefined} installId
+ * @param {typeof devices.findDevice} [findDevice] must select at least `DEVICE_STATE`
+ * @throws {Refusal} `unknown_device`
  */
-export async function recogniseDevice(pool, installId) {
-  const device = installId && (await devices.findDevice(pool, installId));
+export async function authenticateDevice(pool, installId, findDevice = devices.findDevice) {
+  let device = installId && (await findDevice(pool, installId));
+  if (device && device.plan !== device.duePlan) {
+    await settleDevice(pool, device.id);
+    device = await findDevice(pool, installId);
+  }
   if (!device) throw unknownDevice();
   if (!device.seenLately) await devices.markSeen(pool, device.id);
-  if (device.plan !== device.duePlan) await settleDevice(pool, device.id);
-  return { ...device, plan: device.duePlan };
+  return device;
 }
 
 /** Does `work` as the only change to a device, unless the device has been erased meanwhile. */
