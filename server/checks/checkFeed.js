@@ -4,6 +4,7 @@ import { beginCheck, finishTurn, handBackTurn } from '../db/feeds.js';
 import { queueChecks } from '../db/jobs.js';
 import { findFirstCheckLocations } from '../db/readings.js';
 import { findWatchedLocations } from '../db/watches.js';
+import { usesDayRanges } from '../sources/index.js';
 import { applyRead } from './applyRead.js';
 import { heedRead } from './manners.js';
 import { matchPlan } from './matchPlan.js';
@@ -13,13 +14,14 @@ const msSince = (start) => Math.round(performance.now() - start);
 
 /** A turn reads every watched location. A first check reads only where no recent read will do. */
 async function chooseLocations({ pool, intervals }, feed, force) {
+  const options = { includeRanges: usesDayRanges(feed.site) };
   if (feed.isTurn || force) {
-    const watched = await findWatchedLocations(pool, feed);
+    const watched = await findWatchedLocations(pool, feed, options);
     return { toRead: watched, locationIds: idsOf(watched) };
   }
   const pending = await findFirstCheckLocations(pool, feed, intervals.pro);
   const stale = pending.filter(({ needsRead }) => needsRead);
-  const watched = stale.length > 0 ? await findWatchedLocations(pool, feed) : [];
+  const watched = stale.length > 0 ? await findWatchedLocations(pool, feed, options) : [];
   const rereadCounts = new Map(stale.map(({ id, rereadCount }) => [id, rereadCount]));
   const toRead = watched
     .filter(({ id }) => rereadCounts.has(id))

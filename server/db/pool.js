@@ -7,6 +7,7 @@ import pg from 'pg';
 
 const SESSION_SETTINGS = `
   SET jit = off; -- compiling takes longer than any of our statements runs
+  SET random_page_cost = 1.1; -- the default assumes a spinning disk, and favours full scans
   SET DateStyle = ISO;
   SET idle_in_transaction_session_timeout = '30s'; -- a frozen host must not keep its locks`;
 
@@ -29,6 +30,8 @@ export function createPool(connectionString, log, overrides) {
     types,
     application_name: 'plekje',
     connectionTimeoutMillis: 5000,
+    // Longer than the Pro interval, so that a check or an alert finds its connection open.
+    idleTimeoutMillis: 300_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     onConnect: (client) => client.query(SESSION_SETTINGS),

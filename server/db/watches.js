@@ -28,33 +28,46 @@ export async function replaceWatches(db, monitorIds) {
 }
 
 /**
- * A feed's watched locations, with the days watched there. It hops through the index from one start
- * date to the next, so it takes as long for 100,000 watchers as for 1,000.
+ * Builds the CTE `distinct_watch`: one unexpired watch of feed $1 per value of `columns`, a prefix
+ * of the index `watches_of_feed`. This skip scan's cost does not depend on the number of watches.
+ */
+function buildSkipScan(columns) {
+  const selectLast = (condition) => `
+    SELECT plan, location_id, date_from, date_to FROM watches
+    WHERE feed_id = $1 AND date_to >= (SELECT dutch_today()) AND ${condition}
+    ORDER BY plan DESC, location_id DESC, date_from DESC, date_to DESC LIMIT 1`;
+  const previousColumns = columns.map((column) => `previous.${column}`);
+
+  return `distinct_watch AS (
+    (${selectLast('true')})
+    UNION ALL
+    SELECT next.* FROM distinct_watch previous,
+    LATERAL (${selectLast(`(${columns.join()}) < (${previousColumns.join()})`)}) next
+  )`;
+}
+
+const WATCHED_LOCATIONS = `
+  WITH RECURSIVE ${buildSkipScan(['plan', 'location_id'])}
+  SELECT location_id AS id, '[]'::json AS ranges
+  FROM distinct_watch GROUP BY location_id ORDER BY location_id`;
+
+/** For each start date the scan returns the longest range, which contains the others. */
+const WATCHED_LOCATIONS_WITH_RANGES = `
+  WITH RECURSIVE ${buildSkipScan(['plan', 'location_id', 'date_from'])},
+  merged AS (
+    SELECT location_id, unnest(range_agg(days_left(date_from, date_to))) AS days
+    FROM distinct_watch GROUP BY location_id
+  )
+  SELECT location_id AS id,
+         json_agg(json_build_object('from', lower(days), 'to', upper(days) - 1) ORDER BY days) AS ranges
+  FROM merged GROUP BY location_id ORDER BY location_id`;
+
+/**
+ * Lists the watched locations of `feed`. Their `ranges` are empty unless `includeRanges` is set.
  * @returns {Promise<import('../sources/contract.js').Query['locations']>}
  */
-export function findWatchedLocations(db, feed) {
-  const longestRange = (where) => `
-    SELECT plan, location_id, date_from, date_to FROM watches WHERE feed_id = $1 ${where}
-    ORDER BY plan DESC, location_id DESC, date_from DESC, date_to DESC LIMIT 1`;
-
-  return all(
-    db,
-    `WITH RECURSIVE hop AS (
-       (${longestRange('')})
-       UNION ALL
-       SELECT next.* FROM hop, LATERAL (
-         ${longestRange('AND (plan, location_id, date_from) < (hop.plan, hop.location_id, hop.date_from)')}
-       ) next
-     ), watched AS (
-       SELECT location_id, unnest(range_agg(days_left(date_from, date_to))) AS days
-       FROM hop GROUP BY location_id
-     )
-     SELECT location_id AS id,
-            json_agg(json_build_object('from', lower(days), 'to', upper(days) - 1) ORDER BY days) AS ranges
-     FROM watched GROUP BY location_id ORDER BY location_id`,
-    [feed.id],
-  );
-}
+export const findWatchedLocations = (db, feed, { includeRanges }) =>
+  all(db, includeRanges ? WATCHED_LOCATIONS_WITH_RANGES : WATCHED_LOCATIONS, [feed.id]);
 
 export async function hasNewWatches(db, feed, plan) {
   const { found } = await one(

@@ -7,7 +7,8 @@
  * @property {string} calendar one product at one site
  * @property {number} persons
  * @property {{ id: string, ranges: DayRange[] }[]} locations catalogue ids, each with the days that
- *   someone watches there: at least one range, in order, none overlapping and none before today
+ *   someone watches there: at least one range, in order, none overlapping and none before today.
+ *   `ranges` is empty for a site with `ignoresDayRanges`
  *
  * @typedef {object} Span Dutch wall-clock time as `YYYY-MM-DDTHH:mm`; null is without bound.
  * @property {string | null} from included

@@ -17,6 +17,9 @@ const calendarsByService = new Map(
 /** @returns {string | undefined} the calendar that a service is read from; it is safe to store */
 export const calendarOf = (serviceId) => calendarsByService.get(serviceId);
 
+/** Whether a query to `site` must list the watched days. */
+export const usesDayRanges = (site) => !SITES[site].ignoresDayRanges;
+
 function userAgentFor(contactUrl) {
   const contact = contactUrl ? `; +${contactUrl}` : '';
   return `Mozilla/5.0 (compatible; Plekje/${manifest.version}${contact})`;

@@ -5,6 +5,7 @@
  * @property {{ calendars: object, locations: object }} upstream the site's own ids and names, by
  *   ours. A calendar serves the service with the same id, unless it lists `services`
  * @property {(options: AccessOptions) => Reader} createReader
+ * @property {boolean} [ignoresDayRanges] the reader's requests do not depend on the watched days
  *
  * @typedef {object} Reader Either call may reject with a `ReadFailure` that holds for the whole site.
  * @property {(query: import('./contract.js').Query) => Promise<import('./contract.js').Read>} read

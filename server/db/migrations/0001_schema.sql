@@ -38,8 +38,10 @@ CREATE SEQUENCE slot_numbers AS int;
 CREATE FUNCTION run_of(number int) RETURNS int4range IMMUTABLE
 RETURN int4range(number, number + 1);
 
+-- Most sets hold a single slot, which can be counted without the slower subquery.
 CREATE FUNCTION size_of(slots int4multirange) RETURNS int IMMUTABLE
-RETURN (SELECT coalesce(sum(upper(run) - lower(run)), 0) FROM unnest(slots) run);
+RETURN CASE WHEN upper(slots) - lower(slots) = 1 THEN 1
+            ELSE (SELECT coalesce(sum(upper(run) - lower(run)), 0) FROM unnest(slots) run) END;
 
 -- A match's id is a name-based UUID, the same whenever it is worked out.
 CREATE FUNCTION match_id(monitor_id uuid, number int) RETURNS uuid STABLE

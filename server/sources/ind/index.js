@@ -30,4 +30,4 @@ function createReader(options) {
 }
 
 /** @type {import('../sites.js').Site} */
-export const ind = { upstream, createReader };
+export const ind = { upstream, createReader, ignoresDayRanges: true };

@@ -51,4 +51,4 @@ function createReader(options) {
 }
 
 /** @type {import('../sites.js').Site} */
-export const rotterdam = { upstream, createReader };
+export const rotterdam = { upstream, createReader, ignoresDayRanges: true };
