@@ -2,8 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import manifest from '../../package.json' with { type: 'json' };
 
-const ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+/** The arguments of `npm run server`. Node is spawned directly, so that signals reach it. */
+const NODE_ARGUMENTS = manifest.scripts.server.split(' ').slice(1);
 
 /**
  * Runs the server as a process of its own, on a free loopback port.
@@ -11,7 +15,8 @@ const ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
  * @param {(line: object) => void} onLogLine
  */
 export function launchServer(env, onLogLine) {
-  const child = spawn(process.execPath, [ENTRY], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: ROOT_DIRECTORY,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...env },
   });
   const exitCode = once(child, 'close').then(([code]) => code);
