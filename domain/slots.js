@@ -55,7 +55,8 @@ export function splitMatches(monitor, { matchId, slot }, context) {
   const alerted =
     monitor.matches.find(({ id }) => id === matchId) ?? (slot && { ...slot, id: matchId });
   const isAlertGone = alerted && getAvailability(alerted, monitor, context) === 'gone';
-  const lead = alerted && !isAlertGone ? alerted : findEarliestMatch(monitor, context);
+  const earliestMatch = findEarliestMatch(closePastMatches(monitor, context.now), context);
+  const lead = alerted && !isAlertGone ? alerted : earliestMatch;
   const others = monitor.matches.filter((match) => match !== alerted && match !== lead);
   return {
     goneAlert: isAlertGone ? alerted : undefined,
