@@ -12,7 +12,7 @@ import { matchPlan } from './matchPlan.js';
 const idsOf = (locations) => locations.map(({ id }) => id);
 const msSince = (start) => Math.round(performance.now() - start);
 
-/** A turn reads every watched location. A first check reads only where no recent read will do. */
+/** A scheduled check reads every watched location; a first check, only those without a usable reading. */
 async function chooseLocations({ pool, intervals }, feed, force) {
   const options = { includeRanges: usesDayRanges(feed.site) };
   if (feed.isTurn || force) {

@@ -71,7 +71,7 @@ export async function eraseDevice(pool, installId) {
   const device = await devices.findDevice(pool, installId);
   if (!device) return;
 
-  const runLocked = (callback) =>
+  const runWithDeviceLock = (callback) =>
     transaction(pool, async (db) => {
       await devices.lockDevice(db, device.id);
       await holdMonitors(db, device);
@@ -79,8 +79,8 @@ export async function eraseDevice(pool, installId) {
     });
 
   // Deleting pushes can wait for a slow relay. With the monitors gone, that wait locks no calendar.
-  await runLocked((db) => deleteMonitorsOfDevice(db, device.id));
-  await runLocked(async (db) => {
+  await runWithDeviceLock((db) => deleteMonitorsOfDevice(db, device.id));
+  await runWithDeviceLock(async (db) => {
     await deletePushesOfDevice(db, device.id);
     await devices.deleteDevice(db, device.id);
   });
