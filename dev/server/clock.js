@@ -10,3 +10,13 @@ export async function setClock(pool, instant) {
      RETURN statement_timestamp() + interval '${aheadMs / 1000} seconds'`,
   );
 }
+
+/**
+ * The server's clock, which differs from `Date.now()` after `setClock`.
+ * @param {import('pg').Pool} pool
+ * @returns {Promise<number>} milliseconds since the epoch
+ */
+export async function getServerTime(pool) {
+  const { rows } = await pool.query('SELECT clock() AS now');
+  return new Date(rows[0].now).getTime();
+}

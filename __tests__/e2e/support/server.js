@@ -1,6 +1,7 @@
 /** Reads and drives the server behind a test, without going through the app. */
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { getServerTime } from '../../../dev/server/clock.js';
 import { INSTALL_ID_COOKIE } from '../../../dev/server/installs.js';
 import { findService } from '../../../domain/catalogue.js';
 import { TODAY, getRelativeDay } from './dates.js';
@@ -56,6 +57,6 @@ export async function expectSlotIgnored(stack, slot) {
 
 /** Moves the server's clock forward. Its scheduler then runs whatever has become due. */
 export async function advanceClock(stack, seconds) {
-  const { rows } = await stack.pool.query('SELECT clock() + seconds($1) AS instant', [seconds]);
-  await stack.setClock(rows[0].instant);
+  const now = await getServerTime(stack.pool);
+  await stack.setClock(new Date(now + seconds * 1000));
 }

@@ -1,7 +1,7 @@
 /** What a server under test talks to: a database of its own, the stand-in sites and the relay. */
 import { setTimeout as sleep } from 'node:timers/promises';
 import pino from 'pino';
-import { setClock } from '../../../dev/server/clock.js';
+import { getServerTime, setClock } from '../../../dev/server/clock.js';
 import { throwawayDatabase } from '../../../dev/server/database.js';
 import { startRelay } from '../../../dev/server/relay.js';
 import { startSites } from '../../../dev/sites/index.js';
@@ -55,8 +55,8 @@ export async function surround(world) {
     setClock: (instant) => setClock(db, instant),
 
     async passTime({ hours = 0, minutes = 0, seconds = 0 }) {
-      const { clock } = await one(db, 'SELECT clock()');
-      await setClock(db, clock.getTime() + ((hours * 60 + minutes) * 60 + seconds) * 1000);
+      const now = await getServerTime(db);
+      await setClock(db, now + ((hours * 60 + minutes) * 60 + seconds) * 1000);
     },
 
     /** The tables that hold any row about a device. */

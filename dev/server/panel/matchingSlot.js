@@ -2,8 +2,8 @@ import { findService, showsEarliestOnly } from '../../../domain/catalogue.js';
 import { slotDay, slotTime } from '../../../domain/days.js';
 import { all } from '../../../server/db/pool.js';
 import { checkNow } from '../checkNow.js';
+import { getServerTime } from '../clock.js';
 import { findMatchingMoment, momentKey } from './matchingMoment.js';
-import { getServerTime } from './serverTime.js';
 import { DevRefusal } from '../refusal.js';
 
 /** @returns {Promise<string[]>} the `momentKey` of every slot that the server has seen at `locationId` */

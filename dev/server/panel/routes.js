@@ -2,10 +2,10 @@ import express from 'express';
 import { findService, services } from '../../../domain/catalogue.js';
 import { createWording } from '../../../domain/wording.js';
 import { checkNow } from '../checkNow.js';
+import { getServerTime } from '../clock.js';
 import { publishMatchingSlot } from './matchingSlot.js';
 import { readFault, readFutureSlot, readPlace, readSlot } from './input.js';
 import { SITE_NAMES, nameOfFault, panelOptions, standInUrl } from './options.js';
-import { getServerTime } from './serverTime.js';
 import { DevRefusal } from '../refusal.js';
 
 const NO_MONITOR = 'No monitor is running. Create or resume one in the app first.';
